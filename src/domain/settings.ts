@@ -1,0 +1,22 @@
+import type { DecimalString } from './decimal';
+
+/** Margin levels in percent, with `0 < closeOutPercent < marginCallPercent`. */
+export interface Thresholds {
+  marginCallPercent: DecimalString;
+  closeOutPercent: DecimalString;
+}
+
+export const IG_THRESHOLDS: Thresholds = { marginCallPercent: '100', closeOutPercent: '50' };
+
+export type AlertKind = 'marginCall' | 'nearCloseOut' | 'marginRateChange';
+
+export interface Settings {
+  isAlertEnabled: Record<AlertKind, boolean>;
+  /** A close-out distance below this percentage is "near close-out". */
+  nearCloseOutPercent: DecimalString;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  isAlertEnabled: { marginCall: false, nearCloseOut: false, marginRateChange: false },
+  nearCloseOutPercent: '5',
+};
