@@ -13,3 +13,10 @@ export interface FundingRate {
   /** When the user entered the rate, or the time of the charge that it was derived from. */
   effectiveAt: Timestamp;
 }
+
+export function getFundingRateKey({
+  epic,
+  direction,
+}: Pick<FundingRate, 'epic' | 'direction'>): string {
+  return `${epic} ${direction}`;
+}
