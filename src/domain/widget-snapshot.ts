@@ -1,0 +1,52 @@
+import type { DistanceBarSegment } from './distance-scale';
+import { MINUTE_MS, type Timestamp } from './time';
+
+export const WIDGET_STALE_AFTER_MS = 15 * MINUTE_MS;
+
+/** Everything that a lock-screen widget receives. It must never gain a money field. */
+export interface WidgetRisk {
+  /** The colour token of the account's distance. */
+  tone: 'text' | 'warning' | 'loss';
+  /** "All markets, to margin call" */
+  distanceLabel: string;
+  /** "12.5%" */
+  distanceText: string;
+  /** The distance for the circular widget, in at most 6 characters. */
+  gaugeText: string;
+  /** The distance to a margin call on the account's scale, from 0 to 1. Unknown draws as 0. */
+  gaugeFraction: number;
+  /** "Account: 12.5% to call" */
+  accountText: string;
+  /** Empty when there is no distance to draw. */
+  barSegments: DistanceBarSegment[];
+  /** "FTSE 100". Empty when no position can be named; `closestText` then stands alone. */
+  closestName: string;
+  /** "35.2% to close-out". It can be empty when `closestName` is. */
+  closestText: string;
+  isDemo: boolean;
+  /** "Mon 14:30" */
+  timeText: string;
+  /** "11 Jan 14:30". It replaces `timeText` once stale, because a weekday repeats. */
+  dateTimeText: string;
+  /** The account's distance and the closest position, as sentences for a screen reader. */
+  spokenText: string;
+}
+
+export interface WidgetFunds {
+  /** "Free to trade", or the name of a shortfall. */
+  label: string;
+  /** "£4,210" */
+  amountText: string;
+  /** The colour token of the amount. */
+  tone: 'accent' | 'warning' | 'loss';
+}
+
+export interface ConnectedWidgetSnapshot {
+  isConnected: true;
+  staleAt: Timestamp;
+  funds: WidgetFunds;
+  risk: WidgetRisk;
+}
+
+/** No value is null or undefined: iOS stores the snapshot in UserDefaults, which accepts neither. */
+export type WidgetSnapshot = ConnectedWidgetSnapshot | { isConnected: false };
