@@ -19,7 +19,10 @@ export type ExchangeRate = {
 } & ({ source: 'accountCurrency' | 'broker' } | { source: 'bundled'; date: string });
 
 // A reciprocal is rounded up, so that an amount that is exactly a tie still rounds away from zero.
-const RoundedUpDecimal = Decimal.clone({ DECIMAL_PLACES: 24, ROUNDING_MODE: Decimal.ROUND_UP });
+export const RoundedUpDecimal = Decimal.clone({
+  DECIMAL_PLACES: 24,
+  ROUNDING_MODE: Decimal.ROUND_UP,
+});
 
 function calculateReciprocal(value: DecimalString): Decimal {
   return new Decimal(new RoundedUpDecimal(1).dividedBy(value));
