@@ -3,7 +3,7 @@ import { MINUTE_MS, type Timestamp } from './time';
 
 export const WIDGET_STALE_AFTER_MS = 15 * MINUTE_MS;
 
-/** Everything that a lock-screen widget receives. It must never gain a money field. */
+/** With `WidgetAge`, all that a lock-screen widget receives. It must never gain a money field. */
 export interface WidgetRisk {
   /** The colour token of the account's distance. */
   tone: 'text' | 'warning' | 'loss';
@@ -24,12 +24,18 @@ export interface WidgetRisk {
   /** "35.2% to close-out". It can be empty when `closestName` is. */
   closestText: string;
   isDemo: boolean;
-  /** "Mon 14:30" */
-  timeText: string;
-  /** "11 Jan 14:30". It replaces `timeText` once stale, because a weekday repeats. */
-  dateTimeText: string;
   /** The account's distance and the closest position, as sentences for a screen reader. */
   spokenText: string;
+}
+
+export interface WidgetAge {
+  isStale: boolean;
+  /** "As of Mon 14:30", or "Out of date · 11 Jan 14:30" */
+  text: string;
+  /** "Mon 14:30", or "Old: 11 Jan" */
+  inlineText: string;
+  /** "14:30", or "11 Jan" */
+  gaugeText: string;
 }
 
 export interface WidgetFunds {
@@ -44,9 +50,15 @@ export interface WidgetFunds {
 export interface ConnectedWidgetSnapshot {
   isConnected: true;
   staleAt: Timestamp;
+  freshAge: WidgetAge;
+  staleAge: WidgetAge;
   funds: WidgetFunds;
   risk: WidgetRisk;
 }
 
 /** No value is null or undefined: iOS stores the snapshot in UserDefaults, which accepts neither. */
 export type WidgetSnapshot = ConnectedWidgetSnapshot | { isConnected: false };
+
+export function getWidgetAge(snapshot: ConnectedWidgetSnapshot, time: Timestamp): WidgetAge {
+  return time < snapshot.staleAt ? snapshot.freshAge : snapshot.staleAge;
+}
