@@ -2,6 +2,8 @@ import type { Direction } from '../deal';
 import type { DecimalString } from '../decimal';
 import type { Timestamp } from '../time';
 
+export const DAYS_PER_YEAR = 365;
+
 /** The yearly overnight rate of one instrument and direction in one account. */
 export interface FundingRate {
   epic: string;

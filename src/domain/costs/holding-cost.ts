@@ -1,0 +1,40 @@
+import { applyPercent } from '../decimal';
+import type { UnknownReason } from '../figure';
+import { isDatedContract } from '../market';
+import { createMoney, type Money } from '../money';
+import type { PositionValuation } from '../valuation/position-valuation';
+import { DAYS_PER_YEAR, type FundingRate } from './funding-rate';
+
+export type HoldingCost =
+  /** A dated contract. */
+  | { kind: 'noOvernightCharge' }
+  | { kind: 'unknown'; reason: UnknownReason }
+  | {
+      kind: 'known';
+      /** Both amounts are negative for a credit. */
+      daily: Money;
+      yearly: Money;
+      rate: FundingRate;
+      /** The rate is blended from a pooled charge, or the notional uses a fallback price. */
+      isEstimate: boolean;
+    };
+
+export function calculateHoldingCost(
+  { position, terms, price, exactNotional }: PositionValuation,
+  rate: FundingRate | undefined,
+): HoldingCost {
+  if (isDatedContract(position.instrument)) return { kind: 'noOvernightCharge' };
+  // The notional of a non-linear position is only its premium, which IG does not charge on.
+  if (!terms.isLinear) return { kind: 'unknown', reason: 'notLinear' };
+  if (!exactNotional.isKnown) return { kind: 'unknown', reason: exactNotional.reason };
+  if (!rate) return { kind: 'unknown', reason: 'fundingRateMissing' };
+
+  const yearlyCost = applyPercent(exactNotional.value, rate.ratePercent);
+  return {
+    kind: 'known',
+    daily: createMoney(yearlyCost.dividedBy(DAYS_PER_YEAR), terms.accountCurrency),
+    yearly: createMoney(yearlyCost, terms.accountCurrency),
+    rate,
+    isEstimate: rate.source === 'pooledCharge' || price.source !== 'live',
+  };
+}
