@@ -1,4 +1,5 @@
 import type { AccountKey } from '../domain/account';
+import { getFundingRateKey } from '../domain/costs/funding-rate';
 import {
   EMPTY_STORED_DATA,
   type AccountData,
@@ -39,7 +40,7 @@ function splitAccountData(accountKey: string, accountData: AccountData): ListSou
   const sources = [
     createSource('covers', covers, ({ dealId }) => dealId),
     createSource('plans', plans, ({ id }) => id),
-    createSource('funding_rates', fundingRates, ({ epic, direction }) => `${direction}:${epic}`),
+    createSource('funding_rates', fundingRates, getFundingRateKey),
     createSource('typed_prices', typedPrices, ({ dealId }) => dealId),
     createSource('transactions', transactions, (row) => `${row.occurredAt}:${row.reference}`),
     createSource('notices', notices, ({ dealId }) => dealId),
