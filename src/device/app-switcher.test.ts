@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { protectAppSwitcherPreview } from './app-switcher';
 
 const mockNativeCalls = [];
-jest.mock('expo-screen-capture/src/ExpoScreenCapture', () => ({
+jest.mock('expo-screen-capture/build/ExpoScreenCapture', () => ({
   preventScreenCapture: async () => mockNativeCalls.push('secureWindow'),
   enableAppSwitcherProtection: async (intensity) => mockNativeCalls.push(`blur ${intensity}`),
 }));
