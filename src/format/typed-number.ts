@@ -1,6 +1,15 @@
 import { Decimal } from '../domain/decimal';
 import { isSupportedCurrency } from '../domain/money';
 import { formatNumber } from './digits';
+import {
+  createAmbiguityError,
+  createDecimalsError,
+  createError,
+  createNotANumberError,
+  diagnoseDigits,
+  findUnitError,
+  type TypedNumberError,
+} from './typed-number-errors';
 import { getKindRules, type KindRules, type TypedNumberOptions } from './typed-number-kinds';
 import {
   normalizeTypedText,
@@ -10,25 +19,6 @@ import {
   type TypedParts,
 } from './typed-text';
 
-export interface TypedNumberError {
-  isValid: false;
-  code:
-    | 'empty'
-    | 'tooLong'
-    | 'notANumber'
-    | 'exponent'
-    | 'multipleNumbers'
-    | 'misplacedSeparator'
-    | 'ambiguous'
-    | 'wrongCurrency'
-    | 'wrongUnit'
-    | 'negative'
-    | 'tooManyDecimals'
-    | 'tooLarge';
-  /** For the user. */
-  message: string;
-}
-
 export type TypedNumberResult = { isValid: true; value: Decimal } | TypedNumberError;
 
 const MAX_TEXT_LENGTH = 40;
@@ -36,38 +26,6 @@ const MAX_TEXT_LENGTH = 40;
 const REFERENCE_PRICE_FACTOR = 10;
 /** Brokers write a leverage of 30 as both "30:1" and "1:30". */
 const LEVERAGE_RATIO_PATTERN = / ?: ?1$|^1 ?: ?/;
-const CURRENCY_SYMBOL_PATTERN = /[$¢£¥\u20A0-\u20BF]/;
-
-function createError(code: TypedNumberError['code'], message: string): TypedNumberError {
-  return { isValid: false, code, message };
-}
-
-function createNotANumberError({ example }: KindRules): TypedNumberError {
-  return createError('notANumber', `Enter a number, such as ${example}.`);
-}
-
-function findUnitError(unit: string, options: TypedNumberOptions, rules: KindRules) {
-  if (unit === '' || rules.units.includes(unit)) return null;
-  const isCurrency = isSupportedCurrency(unit) || CURRENCY_SYMBOL_PATTERN.test(unit);
-  if (isCurrency && options.kind === 'money' && /^[A-Z]*[^-+(]?$/.test(unit)) {
-    return createError('wrongCurrency', `Enter the amount in ${options.currency}, not ${unit}.`);
-  }
-  if (isCurrency && options.kind === 'price') {
-    return createError('wrongUnit', 'Enter the price as IG quotes it, without a currency.');
-  }
-  return createError('wrongUnit', `“${unit}” doesn’t belong here. Enter just the number.`);
-}
-
-function diagnoseDigits(digits: string, rules: KindRules): TypedNumberError {
-  if (/^[\d.,]+E[-+]?\d+$/.test(digits)) {
-    return createError('exponent', 'Write the number out in full, without “e”.');
-  }
-  if (/^[\d.,']+$/.test(digits)) {
-    return createError('misplacedSeparator', 'A comma or point is in the wrong place.');
-  }
-  if (/[\s\-+/*:;]/.test(digits)) return createError('multipleNumbers', 'Enter just one number.');
-  return createNotANumberError(rules);
-}
 
 function isNearPrice({ digits }: Reading, referencePrice: Decimal): boolean {
   const ratio = Number(digits) / referencePrice.toNumber();
@@ -98,16 +56,7 @@ function selectReading(
   const allowsThreeDecimals = rules.maxDecimals >= 3;
   if (digits.includes(allowsThreeDecimals ? '.' : ',')) return pointReading;
 
-  const integer = digits.replace(/\D/, '');
-  const fraction = new Decimal(digits.replace(',', '.')).toFixed();
-  return createError('ambiguous', `Is that ${integer} or ${fraction}? Type the one you mean.`);
-}
-
-function createDecimalsError({ maxDecimals }: KindRules): TypedNumberError {
-  return createError(
-    'tooManyDecimals',
-    maxDecimals === 0 ? 'Enter a whole amount.' : `Use at most ${maxDecimals} decimal places.`,
-  );
+  return createAmbiguityError(digits, rules);
 }
 
 function parseParts(parts: TypedParts, options: TypedNumberOptions): TypedNumberResult {

@@ -1,0 +1,125 @@
+import { Decimal } from '../domain/decimal';
+import { parseTypedNumber } from './typed-number';
+
+const OPTIONS_BY_FIELD = {
+  pounds: { kind: 'money', currency: 'GBP' },
+  australianDollars: { kind: 'money', currency: 'AUD' },
+  dollars: { kind: 'money', currency: 'USD' },
+  yen: { kind: 'money', currency: 'JPY' },
+  percent: { kind: 'percent' },
+  move: { kind: 'percent', isSigned: true },
+  leverage: { kind: 'leverage' },
+  price: { kind: 'price' },
+  indexPrice: { kind: 'price', referencePrice: new Decimal(10_000) },
+  currencyPrice: { kind: 'price', referencePrice: new Decimal('1.05') },
+  points: { kind: 'points', isSigned: true },
+};
+
+const parseField = (field, text) => parseTypedNumber(text, OPTIONS_BY_FIELD[field]);
+
+describe('parseTypedNumber', () => {
+  it.each([
+    ['pounds', '£1,250.50', '1250.5'],
+    ['pounds', '1250,5', '1250.5'],
+    ['pounds', '1.250,50', '1250.5'],
+    ['pounds', '1 250,50', '1250.5'],
+    ['pounds', '1\u202F250,50\u00A0£', '1250.5'],
+    ['pounds', "1'250.50", '1250.5'],
+    ['pounds', '1’250.50', '1250.5'],
+    ['pounds', '\u202A12\u200B50\u202C\r\n', '1250'],
+    ['pounds', '￡１，２５０．５', '1250.5'],
+    ['pounds', '١٬٢٥٠٫٥', '1250.5'],
+    ['pounds', '۱۲۵۰', '1250'],
+    ['pounds', '1,250', '1250'],
+    ['pounds', '1.250.000', '1250000'],
+    ['pounds', 'gbp 500', '500'],
+    ['pounds', '.5', '0.5'],
+    ['pounds', '5.', '5'],
+    ['pounds', '5,', '5'],
+    ['pounds', '+5', '5'],
+    ['pounds', '-0', '0'],
+    ['pounds', '£2k', '2000'],
+    ['pounds', '2,5K', '2500'],
+    ['australianDollars', '$500', '500'],
+    ['australianDollars', 'A$500', '500'],
+    ['dollars', 'US$500', '500'],
+    ['yen', '¥1,250', '1250'],
+    ['percent', '50 %', '50'],
+    ['percent', '4.125', '4.125'],
+    ['percent', '4,1250', '4.125'],
+    ['percent', '0,125', '0.125'],
+    ['move', '−2.5', '-2.5'],
+    ['move', '– 2,5%', '-2.5'],
+    ['leverage', '4x', '4'],
+    ['leverage', '4×', '4'],
+    ['leverage', 'x4', '4'],
+    ['leverage', '4:1', '4'],
+    ['leverage', '1:30', '30'],
+    ['leverage', '1:1', '1'],
+    ['price', '1,05847', '1.05847'],
+    ['price', '158.234', '158.234'],
+    ['price', '7,136.4', '7136.4'],
+    ['indexPrice', '9,862', '9862'],
+    ['indexPrice', '9.862', '9862'],
+    ['currencyPrice', '1,058', '1.058'],
+    ['points', '−2,500 points', '-2500'],
+  ])('reads %s %j as %s', (field, text, expected) => {
+    expect(parseField(field, text)).toEqual({ isValid: true, value: new Decimal(expected) });
+  });
+
+  it.each([
+    ['pounds', ' \u200B', 'empty'],
+    ['pounds', '1'.repeat(41), 'tooLong'],
+    ['pounds', '100000000001', 'tooLarge'],
+    ['pounds', '£', 'notANumber'],
+    ['pounds', '.', 'notANumber'],
+    ['pounds', '1O0', 'notANumber'],
+    ['pounds', '0x10', 'notANumber'],
+    ['pounds', 'Infinity', 'notANumber'],
+    ['pounds', '1e3', 'exponent'],
+    ['pounds', '1.5E-3', 'exponent'],
+    ['pounds', '10 20', 'multipleNumbers'],
+    ['pounds', '100\t200', 'multipleNumbers'],
+    ['pounds', '100-200', 'multipleNumbers'],
+    ['pounds', '1,25,0', 'misplacedSeparator'],
+    ['pounds', '1..5', 'misplacedSeparator'],
+    ['pounds', '1.250', 'ambiguous'],
+    ['pounds', '1,250k', 'ambiguous'],
+    ['pounds', '1250.505', 'tooManyDecimals'],
+    ['pounds', '4,0000', 'tooManyDecimals'],
+    ['pounds', '$500', 'wrongCurrency'],
+    ['pounds', '500 KRW', 'wrongCurrency'],
+    ['pounds', '50%', 'wrongUnit'],
+    ['pounds', '50p', 'wrongUnit'],
+    ['pounds', '5²', 'wrongUnit'],
+    ['pounds', '(£500)', 'wrongUnit'],
+    ['pounds', '£-500', 'negative'],
+    ['australianDollars', 'US$500', 'wrongCurrency'],
+    ['dollars', 'A$500', 'wrongCurrency'],
+    ['yen', '12.5', 'tooManyDecimals'],
+    ['percent', '1,250', 'ambiguous'],
+    ['percent', '4x', 'wrongUnit'],
+    ['percent', '2k', 'wrongUnit'],
+    ['move', '--5', 'wrongUnit'],
+    ['move', '5-', 'wrongUnit'],
+    ['leverage', '1,250', 'ambiguous'],
+    ['leverage', '4:2', 'multipleNumbers'],
+    ['price', '9,862', 'ambiguous'],
+    ['price', '$231.50', 'wrongUnit'],
+    ['points', '2.500', 'ambiguous'],
+  ])('rejects %s %j as %s', (field, text, code) => {
+    expect(parseField(field, text)).toMatchObject({ isValid: false, code });
+  });
+
+  it.each([
+    ['pounds', '1.250', 'Is that 1250 or 1.25? Type the one you mean.'],
+    ['percent', '4,125', 'Is that 4125 or 4.125? Type 4125, or 4,1250 for the decimal.'],
+    ['pounds', '33.333', 'Is that 33333 or 33.33? Type the one you mean.'],
+    ['pounds', '€500', 'Enter the amount in GBP, not €.'],
+    ['pounds', '1250.505', 'Use at most 2 decimal places.'],
+    ['yen', '12.5', 'Enter a whole amount.'],
+    ['pounds', '999999999999', 'That’s too large. The limit is 100,000,000,000.'],
+  ])('explains %s %j with "%s"', (field, text, expected) => {
+    expect(parseField(field, text).message).toBe(expected);
+  });
+});
