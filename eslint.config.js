@@ -57,6 +57,10 @@ const PLATFORM_MESSAGE = 'Source does not test for the web platform.';
 
 const RESTRICTED_SYNTAX = [
   {
+    selector: `CallExpression[callee.object.name='v'][callee.property.name=/(graphemes|words)$/i]`,
+    message: 'This valibot action needs Intl.Segmenter, which Hermes does not implement.',
+  },
+  {
     // Object.keys, values and entries take an argument and return arrays, so they do not match.
     selector: `MemberExpression[property.name=${ITERATOR_HELPER_PATTERN}] > CallExpression.object:matches([arguments.length=0][callee.property.name=/^(keys|values|entries)$/], [callee.property.name='matchAll'])`,
     message: 'Node 20 has no iterator helpers. Spread the iterator into an array first.',
@@ -81,20 +85,6 @@ const RESTRICTED_IMPORTS = {
       name: 'dinero.js',
       importNames: ['multiply'],
       message: 'The scale of a product overflows silently. Multiply a Decimal.',
-    },
-    {
-      name: 'valibot',
-      importNames: [
-        'graphemes',
-        'minGraphemes',
-        'maxGraphemes',
-        'notGraphemes',
-        'words',
-        'minWords',
-        'maxWords',
-        'notWords',
-      ],
-      message: 'These need Intl.Segmenter, which Hermes does not implement.',
     },
   ],
   patterns: [
