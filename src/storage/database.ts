@@ -10,6 +10,9 @@ export type RowChange =
   | { type: 'create' | 'update'; table: TableName; row: Row }
   | { type: 'delete'; table: TableName; id: string };
 
+// Errors reach the caller as rejections, and WatermelonDB's log can quote stored values.
+logger.silence();
+
 const MODEL_CLASSES = TABLE_NAMES.map(
   (name) =>
     class extends Model {
@@ -18,8 +21,6 @@ const MODEL_CLASSES = TABLE_NAMES.map(
 );
 
 export async function openDatabase(createAdapter: () => StorageAdapter): Promise<Database> {
-  // Errors reach the caller as rejections, and WatermelonDB's log can quote stored values.
-  logger.silence();
   const adapter = createAdapter();
   await adapter.initializingPromise;
   return new Database({ adapter, modelClasses: MODEL_CLASSES });

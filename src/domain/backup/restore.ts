@@ -30,8 +30,12 @@ export const PLAN_RULE: MergeRule<Plan> = {
 
 export const FUNDING_RATE_RULE: MergeRule<FundingRate> = {
   getKey: getFundingRateKey,
-  resolveConflict: (stored, backedUp) =>
-    backedUp.effectiveAt > stored.effectiveAt ? backedUp : stored,
+  resolveConflict: (stored, backedUp) => {
+    const isStoredEstimate = stored.source === 'pooledCharge';
+    const isBackedUpEstimate = backedUp.source === 'pooledCharge';
+    if (isStoredEstimate !== isBackedUpEstimate) return isStoredEstimate ? backedUp : stored;
+    return backedUp.effectiveAt > stored.effectiveAt ? backedUp : stored;
+  },
 };
 
 export const TYPED_PRICE_RULE: MergeRule<TypedPrice> = {
