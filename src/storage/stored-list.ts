@@ -22,7 +22,7 @@ export interface StoredList {
 
 /** A list that is about to be saved. `getKeys` is called only if `items` changed. */
 export interface ListSource extends Omit<StoredList, 'entryById'> {
-  getKeys(): string[];
+  getKeys: () => string[];
 }
 
 export function createStoredList({ getKeys, ...list }: ListSource): StoredList {

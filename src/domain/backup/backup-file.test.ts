@@ -141,6 +141,11 @@ describe('parseBackup', () => {
     ['accounts.0.covers', [buildCover(), buildCover()]],
     ['accounts.0.plans.0.status', 'pending'],
     ['accounts.0.thresholds', { marginCallPercent: '50', closeOutPercent: '50' }],
+    ['accounts.0.thresholds', { marginCallPercent: '1001', closeOutPercent: '50' }],
+    [
+      'accounts.0.fundingRates.0',
+      { ...fullData.accounts['live:ABC12'].fundingRates[0], ratePercent: '725' },
+    ],
     ['accounts.0.accountKey', '__proto__'],
     ['scenarios.0.moves.0.movePercent', '-100.01'],
     ['settings.nearCloseOutPercent', '101'],

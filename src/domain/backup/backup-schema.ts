@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import type { AccountKey } from '../account';
 import { getFundingRateKey, type FundingRate } from '../costs/funding-rate';
+import { resolveFundingRateEntry } from '../costs/funding-rate-entry';
 import type { Cover } from '../cover/cover';
 import type { TypedPrice } from '../deal';
 import { Decimal } from '../decimal';
 import { isSupportedCurrency } from '../money';
 import type { Plan } from '../plan/plan';
 import { ASSET_CLASSES, type MoveTarget, type SavedScenario } from '../risk/scenario';
+import { validateThresholds } from '../risk/thresholds';
 import type { Settings, Thresholds } from '../settings';
 
 export const BACKUP_FORMAT = 'trading-position-tracker-backup';
@@ -65,13 +67,21 @@ const PlanSchema: v.GenericSchema<Plan> = v.object({
   matchedDealId: v.nullable(IdSchema),
 });
 
-const FundingRateSchema: v.GenericSchema<FundingRate> = v.object({
-  epic: IdSchema,
-  direction: DirectionSchema,
-  ratePercent: DecimalSchema,
-  source: v.picklist(['user', 'charge', 'pooledCharge']),
-  effectiveAt: TimestampSchema,
-});
+const FundingRateSchema: v.GenericSchema<FundingRate> = v.pipe(
+  v.object({
+    epic: IdSchema,
+    direction: DirectionSchema,
+    ratePercent: DecimalSchema,
+    source: v.picklist(['user', 'charge', 'pooledCharge']),
+    effectiveAt: TimestampSchema,
+  }),
+  // A rate that was derived from a charge is not subject to the entry range.
+  v.check(
+    (rate) =>
+      rate.source !== 'user' ||
+      resolveFundingRateEntry(rate, new Decimal(rate.ratePercent), rate.effectiveAt).isValid,
+  ),
+);
 
 const TypedPriceSchema: v.GenericSchema<TypedPrice> = v.object({
   dealId: IdSchema,
@@ -81,7 +91,7 @@ const TypedPriceSchema: v.GenericSchema<TypedPrice> = v.object({
 
 const ThresholdsSchema: v.GenericSchema<Thresholds> = v.pipe(
   v.object({ marginCallPercent: PositiveDecimalSchema, closeOutPercent: PositiveDecimalSchema }),
-  v.check((levels) => new Decimal(levels.closeOutPercent).isLessThan(levels.marginCallPercent)),
+  v.check((thresholds) => validateThresholds(thresholds) === null),
 );
 
 const MoveTargetSchema: v.GenericSchema<MoveTarget> = v.variant('kind', [
