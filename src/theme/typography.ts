@@ -12,6 +12,7 @@ const { regular, medium, semibold } = fontFamilies;
 export const typography = {
   hero: { fontFamily: medium, fontSize: 52, lineHeight: 60, letterSpacing: -2.2 },
   display: { fontFamily: semibold, fontSize: 38, lineHeight: 44, letterSpacing: -1.4 },
+  largeField: { fontFamily: medium, fontSize: 38, lineHeight: 46, letterSpacing: -1.2 },
   title: { fontFamily: semibold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
   figure: { fontFamily: medium, fontSize: 28, lineHeight: 34, letterSpacing: -0.8 },
   field: { fontFamily: medium, fontSize: 20, lineHeight: 28, letterSpacing: -0.3 },
@@ -25,5 +26,5 @@ export type TextVariant = keyof typeof typography;
 
 /** Limits the system text size for hero-size variants only, which are already large. */
 export function getMaxFontScale(variant: TextVariant): number | undefined {
-  return variant === 'hero' || variant === 'display' ? 1.4 : undefined;
+  return typography[variant].fontSize > typography.title.fontSize ? 1.4 : undefined;
 }

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/use-colors';
+import { FooterHeightContext } from './ScreenScrollView';
 
 export interface ScreenOptions {
   /** `tab` has a tab bar below it, `stack` a navigation header above it, and `full` neither. */
@@ -24,7 +25,6 @@ export interface ScreenOptions {
 
 interface ScrollLayout {
   contentStyle: ViewStyle;
-  footerHeight: number;
   refreshControl: ReactElement<RefreshControlProps> | undefined;
 }
 
@@ -42,7 +42,7 @@ export function ScreenFrame({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
-  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const bottomInset = kind === 'tab' ? 0 : insets.bottom;
 
@@ -69,22 +69,23 @@ export function ScreenFrame({
         paddingRight: insets.right,
       }}
     >
-      {renderScrollView({
-        contentStyle: {
-          ...columnStyle,
-          paddingTop: spacing.sm,
-          paddingBottom: footer ? spacing.lg : spacing.xxl + bottomInset,
-        },
-        footerHeight: footer ? measuredFooterHeight : 0,
-        refreshControl,
-      })}
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        {renderScrollView({
+          contentStyle: {
+            ...columnStyle,
+            paddingTop: spacing.sm,
+            paddingBottom: footer ? spacing.lg : spacing.xxl + bottomInset,
+          },
+          refreshControl,
+        })}
+      </FooterHeightContext>
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: bottomInset + tabBarHeight }}
           style={{ backgroundColor: colors.background, paddingBottom: bottomInset }}
         >
           <View
-            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footer}
           >
             {footer}

@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../theme/layout';
+import type { Tone } from '../../theme/colors';
+import { useColors } from '../../theme/use-colors';
+import { joinSpokenParts } from './spoken-label';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface CardProps {
+  label: string;
+  detail?: string;
+  value?: string;
+  valueTone?: Tone;
+  /** Link-coloured text such as "Change", shown at the right edge. */
+  actionLabel?: string;
+  /** Makes the card one option of a radio group. */
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+export function Card({
+  label,
+  detail,
+  value,
+  valueTone,
+  actionLabel,
+  isSelected,
+  onPress,
+}: CardProps) {
+  const colors = useColors();
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      aria-label={joinSpokenParts([label, detail, value, actionLabel])}
+      onPress={onPress}
+      style={[
+        styles.card,
+        isSelected
+          ? { backgroundColor: colors.background, borderColor: colors.accent }
+          : { backgroundColor: colors.surface, borderColor: colors.surface },
+      ]}
+    >
+      <View style={styles.text}>
+        <Text weight="medium">{label}</Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="heading" role="none" tone={valueTone} isTabular style={styles.end}>
+          {value}
+        </Text>
+      ) : null}
+      {actionLabel ? (
+        <Text variant="small" weight="medium" tone="accent" style={styles.end}>
+          {actionLabel}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 56,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderWidth: 2,
+    borderRadius: radii.field,
+  },
+  text: { flexGrow: 1, flexBasis: '60%' },
+  end: { maxWidth: '100%', textAlign: 'right' },
+});

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { radii, spacing } from '../../theme/layout';
+import { useColors } from '../../theme/use-colors';
+import { Text } from './Text';
+
+interface FieldFrameProps {
+  label: string | undefined;
+  isFocused: boolean;
+  isInvalid: boolean;
+  onPress: () => void;
+  trailing?: ReactNode;
+  children: ReactNode;
+}
+
+/** The container of an input. A press anywhere on it focuses the input. */
+export function FieldFrame({
+  label,
+  isFocused,
+  isInvalid,
+  onPress,
+  trailing,
+  children,
+}: FieldFrameProps) {
+  const colors = useColors();
+  const validBorderColor = isFocused ? colors.accent : colors.surface;
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={onPress}
+      style={[
+        styles.frame,
+        {
+          backgroundColor: isFocused ? colors.background : colors.surface,
+          borderColor: isInvalid ? colors.loss : validBorderColor,
+        },
+      ]}
+    >
+      <View style={styles.content}>
+        {label ? (
+          <Text aria-hidden variant="caption" tone="muted" style={styles.label}>
+            {label}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 2,
+    borderRadius: radii.field,
+  },
+  content: { flexGrow: 1, flexShrink: 1 },
+  // The input is taller than its text, to be a full touch target, so it overlaps the label.
+  label: { marginTop: 10, marginBottom: -6 },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/layout';
+import type { Action } from './action';
+import { LinkButton } from './LinkButton';
+import { SplitLine } from './SplitLine';
+import { Text } from './Text';
+
+interface SectionHeaderProps {
+  title: string;
+  subtitle?: string;
+  action?: Action;
+  /** Muted text at the right edge, shown when there is no `action`. */
+  note?: string;
+}
+
+export function SectionHeader({ title, subtitle, action, note }: SectionHeaderProps) {
+  const noteText = note && (
+    <Text variant="small" tone="muted">
+      {note}
+    </Text>
+  );
+  return (
+    <View>
+      <SplitLine
+        start={
+          <Text variant="heading" style={styles.title}>
+            {title}
+          </Text>
+        }
+        end={action ? <LinkButton {...action} align="right" /> : noteText}
+      />
+      {subtitle ? (
+        <Text variant="small" tone="muted" style={styles.subtitle}>
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Matches the height of `action`, so that headers with and without one are spaced alike.
+  title: { paddingVertical: 10 },
+  subtitle: { marginTop: -spacing.sm, marginBottom: 10, pointerEvents: 'none' },
+});

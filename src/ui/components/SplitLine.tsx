@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme/layout';
+
+interface SplitLineProps {
+  start: ReactNode;
+  end?: ReactNode;
+}
+
+/** Aligns `start` left and `end` right. `end` wraps to its own line when both do not fit. */
+export function SplitLine({ start, end }: SplitLineProps) {
+  return (
+    <View style={styles.line}>
+      <View style={styles.start}>{start}</View>
+      {end ? <View style={styles.end}>{end}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  start: { flexGrow: 1, maxWidth: '100%' },
+  end: { maxWidth: '100%' },
+});

@@ -1,0 +1,3 @@
+export function clampFraction(fraction: number): number {
+  return Math.min(1, Math.max(0, fraction));
+}
