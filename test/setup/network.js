@@ -1,78 +1,72 @@
-// Runs the phone's JavaScript network stack (expo/fetch, whatwg-fetch, abort-controller) over node:http.
+// Runs the phone's JavaScript network stack (expo/fetch, whatwg-fetch, abort-controller) over
+// node:http, in place of the native transport. Only loopback addresses are reachable.
 const http = require('node:http');
+const { buffer } = require('node:stream/consumers');
 
-for (const name of ['Headers', 'Request', 'Response'])
-  globalThis[name] = jest.requireActual('whatwg-fetch')[name];
-Object.assign(
-  globalThis,
-  (({ AbortController, AbortSignal }) => ({ AbortController, AbortSignal }))(
-    require('abort-controller/dist/abort-controller'),
-  ),
-);
-require('expo/src/winter/AbortSignal').installAbortSignalPatch(globalThis.AbortSignal);
+const { Headers, Request, Response } = jest.requireActual('whatwg-fetch');
+const { AbortController, AbortSignal } = require('abort-controller/dist/abort-controller');
+Object.assign(globalThis, { Headers, Request, Response, AbortController, AbortSignal });
+require('expo/src/winter/AbortSignal').installAbortSignalPatch(AbortSignal);
 
 const { SharedObject } = globalThis.expo;
+
 class NativeResponse extends SharedObject {
   get _rawHeaders() {
-    return this.result.headers;
+    return Object.entries(this.message.headers);
   }
   get status() {
-    return this.result.status;
+    return this.message.statusCode;
   }
   get statusText() {
-    return '';
+    return this.message.statusMessage;
   }
   get url() {
-    return this.result.url;
+    return this.requestUrl;
   }
   get redirected() {
     return false;
   }
   async startStreaming() {
-    return new Uint8Array(this.result.body);
+    return new Uint8Array(await buffer(this.message));
   }
   cancelStreaming() {}
   async arrayBuffer() {
-    return new Uint8Array(this.result.body).buffer;
+    return new Uint8Array(await buffer(this.message)).buffer;
   }
   async text() {
-    return this.result.body.toString('utf8');
+    return (await buffer(this.message)).toString('utf8');
   }
 }
+
 class NativeRequest extends SharedObject {
   constructor(response) {
     super();
     this.response = response;
   }
-  start(url, { method, headers }, body) {
-    if (new URL(url).hostname !== '127.0.0.1')
-      return Promise.reject(new Error(`url must be on 127.0.0.1, received ${url}`));
-    return new Promise((resolve, reject) => {
-      const rejectWithError = (error) => reject(new Error(error.message));
-      this.request = http
-        .request(url, { method, headers: Object.fromEntries(headers), agent: false }, (message) => {
-          const chunks = [];
-          message
-            .on('data', (chunk) => chunks.push(chunk))
-            .on('error', rejectWithError)
-            .on('end', () => {
-              this.response.result = {
-                url,
-                status: message.statusCode,
-                headers: Object.entries(message.headers),
-                body: Buffer.concat(chunks),
-              };
-              resolve(this.response);
-            });
-        })
-        .on('error', rejectWithError);
+
+  /** Like the native transport, resolves on the headers and follows redirects by default. */
+  async start(url, init, body) {
+    if (new URL(url).hostname !== '127.0.0.1') {
+      throw new Error(`url must be on 127.0.0.1, received ${url}`);
+    }
+    const message = await new Promise((resolve, reject) => {
+      const headers = Object.fromEntries(init.headers);
+      this.request = http.request(url, { method: init.method, headers, agent: false }, resolve);
+      this.request.on('error', (error) => reject(new Error(error.message)));
       this.request.end(body ? Buffer.from(body) : undefined);
     });
+    if (init.redirect === 'follow' && message.headers.location) {
+      message.resume();
+      return this.start(new URL(message.headers.location, url).href, init, body);
+    }
+    return Object.assign(this.response, { message, requestUrl: url });
   }
+
   cancel() {
     this.request?.destroy();
   }
 }
+
 jest.doMock('expo/src/winter/fetch/ExpoFetchModule', () => ({
   ExpoFetchModule: { NativeRequest, NativeResponse },
 }));

@@ -1,9 +1,8 @@
-import { dequal } from 'dequal';
 import * as v from 'valibot';
-import { groupBy } from '../../domain/collections';
 import type { Deal, Direction, Position, WorkingOrder } from '../../domain/deal';
 import type { DecimalString } from '../../domain/decimal';
 import type { DealList } from '../../services';
+import { parseDealList } from './deal-list';
 import {
   createOptionalField,
   CurrencyCodeSchema,
@@ -94,25 +93,6 @@ const OrderSchema = v.pipe(
 const DealIdSchema = v.object({ dealId: TextSchema });
 const PositionIdSchema = v.object({ position: DealIdSchema });
 const OrderIdSchema = v.object({ workingOrderData: DealIdSchema });
-
-/** Identical rows with one deal id count once. Rows that disagree make that deal unreadable. */
-function parseDealList<T extends Deal>(
-  rows: unknown[],
-  dealSchema: v.GenericSchema<unknown, T>,
-  getDealId: (row: unknown) => string | undefined,
-): DealList<T> {
-  const dealList: DealList<T> = { deals: [], unreadableDealIds: [] };
-  for (const [dealId, group] of groupBy(rows, getDealId)) {
-    if (dealId === undefined) {
-      dealList.unreadableDealIds.push(...group.map(() => null));
-      continue;
-    }
-    const [deal, ...duplicates] = group.map((row) => parseRow(dealSchema, row));
-    if (deal && duplicates.every((duplicate) => dequal(duplicate, deal))) dealList.deals.push(deal);
-    else dealList.unreadableDealIds.push(dealId);
-  }
-  return dealList;
-}
 
 export function parsePositions(body: unknown): DealList<Position> {
   return parseDealList(
