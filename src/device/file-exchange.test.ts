@@ -35,7 +35,7 @@ test('keeps the shared file after the sheet closes on Android only', async () =>
 
 test('deletes a leftover shared file', async () => {
   await fileExchange.shareFile('backup.json', '{}');
-  deleteTemporaryFiles();
+  await deleteTemporaryFiles();
   expect(getSharedFile().exists).toBe(false);
 });
 
@@ -56,8 +56,8 @@ test('deletes the picked copy once it is read', async () => {
   expect(file.exists).toBe(false);
 });
 
-test('deletes a picked copy that was never read', () => {
+test('deletes a picked copy that was never read', async () => {
   const file = createPickedFile('{}');
-  deleteTemporaryFiles();
+  await deleteTemporaryFiles();
   expect(file.exists).toBe(false);
 });

@@ -9,7 +9,7 @@ const SHARE_DIRECTORY_NAME = 'shared-files';
 const PICKER_DIRECTORY_NAME = 'DocumentPicker';
 
 /** Deletes the copies that an earlier share or pick left in the cache. */
-export function deleteTemporaryFiles(): void {
+export async function deleteTemporaryFiles(): Promise<void> {
   for (const name of [SHARE_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();

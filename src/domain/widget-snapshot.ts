@@ -11,17 +11,19 @@ export interface WidgetRisk {
   distanceLabel: string;
   /** "12.5%" */
   distanceText: string;
-  /** The distance for the circular widget, in at most 6 characters. */
+  /** "12.5%", or one word. It must fit inside the circular widget. */
   gaugeText: string;
   /** The distance to a margin call on the account's scale, from 0 to 1. Unknown draws as 0. */
   gaugeFraction: number;
   /** "Account: 12.5% to call" */
   accountText: string;
+  /** "12.5% to call" */
+  inlineText: string;
   /** Empty when there is no distance to draw. */
   barSegments: DistanceBarSegment[];
-  /** "FTSE 100". Empty when no position can be named; `closestText` then stands alone. */
+  /** "FTSE 100 alone". Empty when no position can be named. Truncate it in the middle. */
   closestName: string;
-  /** "35.2% to close-out". It can be empty when `closestName` is. */
+  /** "35.2% to close-out". Empty when `closestName` is. */
   closestText: string;
   isDemo: boolean;
   /** The account's distance and the closest position, as sentences for a screen reader. */

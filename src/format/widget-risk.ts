@@ -1,0 +1,115 @@
+import type { AccountSummary } from '../domain/account-summary';
+import {
+  ACCOUNT_SCALE_PERCENT,
+  calculateBarSegments,
+  calculateScaleFraction,
+} from '../domain/distance-scale';
+import type { AccountRisk } from '../domain/risk/account-risk';
+import { getDistancePercent } from '../domain/risk/distance';
+import type { WidgetRisk } from '../domain/widget-snapshot';
+import { formatDistance } from './ratios';
+import { formatCount } from './text';
+
+type Headline = Pick<WidgetRisk, 'tone' | 'distanceLabel' | 'distanceText' | 'gaugeText'> & {
+  /** Follows "Account: ". */
+  phrase: string;
+  sentence: string;
+};
+
+/** An unreachable distance is beyond 100%, like any other that `formatDistance` caps. */
+function formatWidgetDistance(percent: number, isEstimate: boolean): string {
+  const text = Number.isFinite(percent) ? formatDistance(percent) : '100%+';
+  return isEstimate ? `≈${text}` : text;
+}
+
+function createStatusHeadline(tone: WidgetRisk['tone'], text: string, gaugeText: string): Headline {
+  return {
+    tone,
+    distanceLabel: 'Your account',
+    distanceText: text,
+    gaugeText,
+    phrase: text.toLowerCase(),
+    sentence: `Your account: ${text.toLowerCase()}.`,
+  };
+}
+
+function createHeadline({
+  state,
+  distances,
+  positions,
+  leftOut,
+  isEstimate,
+}: AccountRisk): Headline {
+  if (state === 'closeOut') return createStatusHeadline('loss', 'At close-out', 'Close-out');
+  if (state === 'marginCall') return createStatusHeadline('warning', 'Margin call', 'Call');
+
+  const leftOutCount = leftOut.positions.totalCount;
+  if (positions.length === 0 && leftOutCount === 0) {
+    return createStatusHeadline('text', 'No positions', '–');
+  }
+  if (distances.marginCall.kind === 'noMargin') {
+    return createStatusHeadline('text', 'No margin used', '–');
+  }
+  const percent = getDistancePercent(distances.marginCall);
+  if (percent === null) return createStatusHeadline('warning', 'Risk unknown', '?');
+
+  const isPartial = leftOutCount > 0;
+  const distanceText = formatWidgetDistance(percent, isEstimate || isPartial);
+  const leftOutText = isPartial ? `, ${leftOutCount} left out` : '';
+  const leftOutSentence = isPartial
+    ? ` This leaves out ${formatCount(leftOutCount, 'position')}.`
+    : '';
+  return {
+    tone: 'text',
+    distanceLabel: isPartial ? `To margin call${leftOutText}` : 'All markets, to margin call',
+    distanceText,
+    gaugeText: distanceText,
+    phrase: `${distanceText} to call${leftOutText}`,
+    sentence: `If all markets go against you, a margin call is ${distanceText} away.${leftOutSentence}`,
+  };
+}
+
+function describeClosestPosition({ risk, positionByDealId }: AccountSummary) {
+  const position = risk.closestPosition && positionByDealId.get(risk.closestPosition.dealId);
+  const percent = position ? getDistancePercent(position.risk.closeOut) : null;
+  // At close-out every position's distance is 0, so none is closer than another.
+  if (!position || percent === null || risk.state === 'closeOut') {
+    return { closestName: '', closestText: '' };
+  }
+  return {
+    closestName: `${position.valuation.position.instrument.name} alone`,
+    closestText: `${formatWidgetDistance(percent, position.risk.isEstimate)} to close-out`,
+  };
+}
+
+function calculateGraphics({ distances, positions }: AccountRisk) {
+  const marginCallPercent = getDistancePercent(distances.marginCall);
+  if (marginCallPercent === null || positions.length === 0) {
+    return { gaugeFraction: 0, barSegments: [] };
+  }
+  // An unknown close-out distance draws the margin-call zone to the end of the bar.
+  const closeOutPercent = getDistancePercent(distances.closeOut) ?? Infinity;
+  return {
+    gaugeFraction: calculateScaleFraction(marginCallPercent, ACCOUNT_SCALE_PERCENT),
+    barSegments: calculateBarSegments(marginCallPercent, closeOutPercent, ACCOUNT_SCALE_PERCENT),
+  };
+}
+
+export function buildWidgetRisk(summary: AccountSummary, isDemo: boolean): WidgetRisk {
+  const { phrase, sentence, ...headline } = createHeadline(summary.risk);
+  const closest = describeClosestPosition(summary);
+  const sentences = [
+    isDemo ? 'Demo account.' : '',
+    sentence,
+    closest.closestName === '' ? '' : `${closest.closestName}: ${closest.closestText}.`,
+  ];
+  return {
+    ...headline,
+    ...closest,
+    ...calculateGraphics(summary.risk),
+    isDemo,
+    accountText: `${isDemo ? 'Demo account' : 'Account'}: ${phrase}`,
+    inlineText: isDemo ? `Demo: ${phrase}` : phrase.charAt(0).toUpperCase() + phrase.slice(1),
+    spokenText: sentences.filter(Boolean).join(' '),
+  };
+}
