@@ -1,5 +1,5 @@
 import type { Account, AccountFunds, Environment } from './domain/account';
-import type { Position, WorkingOrder } from './domain/deal';
+import type { DealList, Position, WorkingOrder } from './domain/deal';
 import type { MarketSearchResult, QuotedMarket } from './domain/market';
 import type { StoredData } from './domain/stored-data';
 import type { Timestamp } from './domain/time';
@@ -18,13 +18,6 @@ export interface AccountListing {
   account: Account;
   /** Null when IG sends no balance for the account. */
   funds: AccountFunds | null;
-}
-
-/** A complete list response. Each row is validated separately. */
-export interface DealList<T> {
-  deals: T[];
-  /** One entry per row that failed validation: its deal id, or null if that is unreadable too. */
-  unreadableDealIds: (string | null)[];
 }
 
 export interface TransactionPage {

@@ -45,3 +45,10 @@ export interface TypedPrice extends DatedPrice {
 export function getDirectionSign(direction: Direction): 1 | -1 {
   return direction === 'buy' ? 1 : -1;
 }
+
+/** A complete list response. Each row is validated separately. */
+export interface DealList<T extends Deal> {
+  deals: T[];
+  /** One entry per row that failed validation: its deal id, or null if that is unreadable too. */
+  unreadableDealIds: (string | null)[];
+}

@@ -4,6 +4,8 @@ import { clampToZero, negateMoney, sumMoney, type Money } from '../money';
 import type { AccountValuation } from '../valuation/account-valuation';
 import type { CoverValuation } from './cover-valuation';
 
+type CoverAmounts = Pick<CoverValuation, 'effectiveAmount' | 'amountAboveMargin'>;
+
 interface CoverTotals {
   /** "Set aside". */
   totalCover: Money;
@@ -25,7 +27,7 @@ export interface FreeFunds extends CoverTotals {
   orderShortfall: Money | null;
 }
 
-function sumCovers(valuation: AccountValuation, covers: readonly CoverValuation[]): CoverTotals {
+function sumCovers(valuation: AccountValuation, covers: readonly CoverAmounts[]): CoverTotals {
   const { currency } = valuation.account;
   return {
     totalCover: sumMoney(
@@ -72,7 +74,7 @@ function calculateFromTotals(valuation: AccountValuation, totals: CoverTotals): 
 
 export function calculateFreeFunds(
   valuation: AccountValuation,
-  covers: readonly CoverValuation[],
+  covers: readonly CoverAmounts[],
 ): FreeFunds {
   return calculateFromTotals(valuation, sumCovers(valuation, covers));
 }

@@ -1,0 +1,116 @@
+import { indexBy } from './collections';
+import { getFundingRateKey } from './costs/funding-rate';
+import type { HoldingCost } from './costs/holding-cost';
+import type { Cover } from './cover/cover';
+import type { CoverValuation } from './cover/cover-valuation';
+import type { DetachedCover } from './cover/detached-covers';
+import type { FreeFunds } from './cover/free-funds';
+import { findPartialClose, type PartialClose } from './cover/partial-close';
+import type { Money } from './money';
+import { findPlanSizeMismatches, type PlanMatch } from './plan/match-plans';
+import type { Plan } from './plan/plan';
+import type { AccountValuation } from './valuation/account-valuation';
+import type { MarginComparison } from './valuation/margin-comparison';
+import type { PositionValuation } from './valuation/position-valuation';
+
+type PositionListKind =
+  | 'coverExhausted'
+  | 'coverMissing'
+  | 'priceMissing'
+  /** Lists one position for each instrument and direction that has no rate. */
+  | 'fundingRateMissing';
+
+export type Check =
+  | { kind: 'unreadableRows'; positionCount: number; orderCount: number }
+  | { kind: 'coverShortfall' | 'ordersExceedFreeFunds'; amount: Money }
+  | { kind: 'rollAmbiguous'; detachedCover: DetachedCover }
+  | { kind: 'partialClose'; position: PositionValuation; partialClose: PartialClose }
+  | { kind: 'planSizeMismatch'; match: PlanMatch }
+  | { kind: PositionListKind; positions: PositionValuation[] }
+  | { kind: 'marginComparison'; comparison: MarginComparison };
+
+interface CheckedPosition {
+  valuation: PositionValuation;
+  cover: CoverValuation | null;
+  cost: HoldingCost;
+}
+
+interface CheckInput {
+  valuation: AccountValuation;
+  funds: FreeFunds;
+  positions: readonly CheckedPosition[];
+  detachedCovers: readonly DetachedCover[];
+  coverByDealId: ReadonlyMap<string, Cover>;
+  plans: readonly Plan[];
+}
+
+function checkRows({ valuation }: CheckInput): Check[] {
+  const { unreadablePositionCount: positionCount, unreadableOrderCount: orderCount } = valuation;
+  return positionCount + orderCount > 0
+    ? [{ kind: 'unreadableRows', positionCount, orderCount }]
+    : [];
+}
+
+function checkFunds({ funds: { shortfall, orderShortfall } }: CheckInput): Check[] {
+  const checks: Check[] = [];
+  if (shortfall?.cause === 'cover')
+    checks.push({ kind: 'coverShortfall', amount: shortfall.amount });
+  if (orderShortfall) checks.push({ kind: 'ordersExceedFreeFunds', amount: orderShortfall });
+  return checks;
+}
+
+function checkRolls({ detachedCovers }: CheckInput): Check[] {
+  return detachedCovers
+    .filter(({ rollCandidates }) => rollCandidates.length > 0)
+    .map((detachedCover) => ({ kind: 'rollAmbiguous', detachedCover }));
+}
+
+function checkPartialCloses({ valuation, coverByDealId }: CheckInput): Check[] {
+  return valuation.positions.flatMap((position) => {
+    const cover = coverByDealId.get(position.position.dealId);
+    const partialClose = cover && findPartialClose(position, cover);
+    return partialClose ? { kind: 'partialClose', position, partialClose } : [];
+  });
+}
+
+function checkPlans({ valuation, coverByDealId, plans }: CheckInput): Check[] {
+  const positions = valuation.positions.map(({ position }) => position);
+  return findPlanSizeMismatches(plans, positions, new Set(coverByDealId.keys())).map((match) => ({
+    kind: 'planSizeMismatch',
+    match,
+  }));
+}
+
+function createListCheck(kind: PositionListKind, positions: readonly CheckedPosition[]): Check[] {
+  return positions.length > 0 ? [{ kind, positions: positions.map((p) => p.valuation) }] : [];
+}
+
+function checkPositions({ positions }: CheckInput): Check[] {
+  const exhausted = positions.filter(({ cover }) => (cover?.lossPercentOfCover ?? 0) >= 100);
+  const uncovered = positions.filter(({ cover }) => !cover);
+  const unpriced = positions.filter(({ valuation }) => valuation.price.source !== 'live');
+  const withoutRateByKey = indexBy(
+    positions.filter(({ cost }) => cost.kind === 'unknown' && cost.reason === 'fundingRateMissing'),
+    ({ valuation: { position } }) =>
+      getFundingRateKey({ epic: position.instrument.epic, direction: position.direction }),
+  );
+  return [
+    ...createListCheck('coverExhausted', exhausted),
+    ...createListCheck('coverMissing', uncovered),
+    ...createListCheck('priceMissing', unpriced),
+    ...createListCheck('fundingRateMissing', [...withoutRateByKey.values()]),
+  ];
+}
+
+/** Returns the checks against IG, the most urgent first. The margin comparison is always last. */
+export function findChecks(input: CheckInput): Check[] {
+  return [
+    ...checkRows(input),
+    ...checkFunds(input),
+    ...checkRolls(input),
+    ...checkPartialCloses(input),
+    ...checkPlans(input),
+    ...checkPositions(input),
+    { kind: 'marginComparison', comparison: input.valuation.marginComparison },
+  ];
+}

@@ -1,0 +1,28 @@
+import limitConcurrency from 'p-limit';
+import { shallow } from 'zustand/vanilla/shallow';
+import { buildWidgetSnapshot } from '../format/widget-snapshot';
+import type { Unsubscribe } from '../services';
+import { selectAccountData, type AppState } from './app-state';
+import type { AppStore } from './app-store';
+
+/** The input of `buildWidgetSnapshot`, or null while there are no figures to show. */
+export function selectWidgetInput(state: AppState) {
+  const { summary, data } = state;
+  const { syncedAt } = selectAccountData(state);
+  if (!summary || !data.connection || syncedAt === null) return null;
+  return { summary, syncedAt, environment: data.connection.environment };
+}
+
+/** Writes a snapshot once the stored data has loaded, and whenever its figures change. */
+export function startWidgetUpdates({ state, services }: AppStore): Unsubscribe {
+  const runExclusiveWrite = limitConcurrency(1);
+  return state.subscribe((current, previous) => {
+    if (current.launchStatus !== 'ready') return;
+    const input = selectWidgetInput(current);
+    if (previous.launchStatus === 'ready' && shallow(input, selectWidgetInput(previous))) return;
+    // After a failed write the widgets keep their time and turn stale; the next sync writes again.
+    runExclusiveWrite(() => services.widgetWriter.writeSnapshot(buildWidgetSnapshot(input))).catch(
+      () => undefined,
+    );
+  });
+}
