@@ -8,10 +8,12 @@ import type { Position } from '../deal';
 import type { Decimal } from '../decimal';
 import type { Figure } from '../figure';
 import { clampToZero, createMoney, negateMoney, type Money } from '../money';
+import type { AccountRisk } from '../risk/account-risk';
 import type { AccountValuation } from '../valuation/account-valuation';
 import { createDealTerms } from '../valuation/deal-terms';
 import type { FxRates } from '../valuation/exchange-rate';
 import { valuePosition, type PositionValuation } from '../valuation/position-valuation';
+import { calculatePlanDistance, type PlanDistance } from './plan-distance';
 import { findPlanRefusal, type PlanRefusal } from './plan-refusal';
 import { calculateSize } from './plan-size';
 import { calculatePlanMargin, createPlanTerms, type PlanTerms, type PlanTrade } from './plan-terms';
@@ -25,6 +27,7 @@ export interface PlanInput extends PlanTrade {
 export interface PlanContext {
   valuation: AccountValuation;
   freeFunds: FreeFunds;
+  risk: AccountRisk;
   fundingRates: readonly FundingRate[];
   fxRates: FxRates;
 }
@@ -42,6 +45,7 @@ export interface PlanPreview {
   shortfallAfter: Money | null;
   /** How far `amount` exceeds free to trade. It is a warning: the plan can still be saved. */
   amountAboveFreeFunds: Money | null;
+  marginCallDistance: PlanDistance;
   holdingCost: HoldingCost;
   /** The position that the plan would open, valued at its opening price. */
   position: PositionValuation;
@@ -95,6 +99,8 @@ export function calculatePlan(input: PlanInput, context: PlanContext): PlanResul
   const size = calculateSize(terms, amount, input.ratio);
   const { numerator, denominator } = terms.unitExposure;
   const exposure = createMoney(size.times(numerator).dividedBy(denominator), accountCurrency);
+  const margin = calculatePlanMargin(terms, size);
+  const { quote } = input.market;
   const position = valuePlannedPosition(terms, size);
   const rateKey = getFundingRateKey({ ...terms.details.instrument, direction: terms.direction });
   const rate = context.fundingRates.find((stored) => getFundingRateKey(stored) === rateKey);
@@ -105,9 +111,10 @@ export function calculatePlan(input: PlanInput, context: PlanContext): PlanResul
       amount,
       size,
       exposure,
-      margin: calculatePlanMargin(terms, size),
+      margin,
       coverEndPrice: calculateCoverEndPrice(position, amount),
       ...previewFunds(context.freeFunds, amount, exposure),
+      marginCallDistance: calculatePlanDistance({ terms, quote, size, margin }, context.risk),
       holdingCost: calculateHoldingCost(position, rate),
       position,
     },

@@ -1,0 +1,47 @@
+import { DAY_MS } from '../../src/domain/time';
+import { buildInstrument, NOW } from './domain';
+
+/** Friday 8 January, three hours after Thursday's cut-off. */
+export const CHARGED_AT = Date.parse('2027-01-08T01:00:00Z');
+
+/** One night of funding on FTSE 100: 7.3% a year on a notional of 10,000. */
+export function buildCharge(overrides = {}) {
+  return {
+    reference: 'REFERENCE1',
+    occurredAt: CHARGED_AT,
+    description: 'Daily Financing Adjustment - Index Interest for 1 day FTSE 100',
+    type: 'WITH',
+    amount: '-2',
+    currencySymbol: '£',
+    ...overrides,
+  };
+}
+
+/** One night's admin fee on FTSE 100: 3.65% a year on a notional of 10,000. */
+export function buildAdminFee(overrides = {}) {
+  const description = 'Daily Admin Fee - Index Interest for 1 day FTSE 100';
+  return buildCharge({ description, amount: '-1', ...overrides });
+}
+
+export function buildFundingRate(overrides = {}) {
+  return {
+    epic: buildInstrument().epic,
+    direction: 'buy',
+    ratePercent: '5',
+    source: 'user',
+    effectiveAt: CHARGED_AT - DAY_MS,
+    ...overrides,
+  };
+}
+
+/** Two rows a night for each of 10 markets, newest first. */
+export function buildChargeHistory(rowCount) {
+  return Array.from({ length: rowCount }, (_, index) => {
+    const label = index % 2 === 0 ? 'Financing Adjustment' : 'Admin Fee';
+    return buildCharge({
+      occurredAt: NOW - Math.floor(index / 20) * DAY_MS,
+      description: `Daily ${label} - FX Interest for 1 day Market ${Math.floor(index / 2) % 10}`,
+      amount: (-(index % 997) / 100 - 0.01).toFixed(2),
+    });
+  });
+}
