@@ -52,6 +52,7 @@ export function createHttpClient(options: HttpClientOptions): SendRequest {
     async function fetchWithBody(request: RequestInfo | URL): Promise<Response> {
       // React Native's Request discards `redirect`, so it must be passed to fetch itself.
       const response = await fetch(request, { redirect: 'manual', credentials: 'omit' });
+      // A truncated body rejects on iOS. On Android it never settles, and the timeout applies.
       bodyText = await response.text().catch(() => '');
       return response;
     }

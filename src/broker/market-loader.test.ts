@@ -85,3 +85,21 @@ test('rejects with any other error', async () => {
 
   await expect(loadMarkets(['A', 'B'])).rejects.toMatchObject({ kind: 'rateLimited' });
 });
+
+test('sends one request a refresh while every epic is unknown', async () => {
+  const { ig, loadMarkets } = createLoader(['A', 'B', 'C']);
+  await loadMarkets(['A', 'B', 'C']);
+  ig.batches = [];
+  await loadMarkets(['A', 'B', 'C']);
+
+  expect(ig.batches).toEqual([['A', 'B', 'C']]);
+});
+
+test('recovers after an outage in which IG refused every epic', async () => {
+  const unknownEpics = ['A', 'B', 'C'];
+  const { loadMarkets } = createLoader(unknownEpics);
+  await loadMarkets(['A', 'B', 'C']);
+  unknownEpics.length = 0;
+
+  expect(getEpics(await loadMarkets(['A', 'B', 'C']))).toEqual(['A', 'B', 'C']);
+});

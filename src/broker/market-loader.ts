@@ -30,22 +30,29 @@ export function createMarketLoader(requestBatch: LoadMarkets): LoadMarkets {
 
   async function loadBatches(batches: string[][]): Promise<QuotedMarket[]> {
     const markets: QuotedMarket[] = [];
-    for (const batch of batches) markets.push(...(await loadBatch(batch)));
+    for (const batch of batches) {
+      markets.push(...((await requestMarkets(batch)) ?? (await bisectBatch(batch))));
+    }
     return markets;
   }
 
-  async function loadBatch(epics: string[]): Promise<QuotedMarket[]> {
+  /** Returns null when IG refuses the batch because of an unknown epic. */
+  async function requestMarkets(epics: string[]): Promise<QuotedMarket[] | null> {
     try {
       const markets = await requestBatch(epics);
-      for (const epic of epics) untestedHalfByEpic.delete(epic);
+      for (const epic of epics) {
+        untestedHalfByEpic.delete(epic);
+        unknownEpics.delete(epic);
+      }
       return markets.filter(({ details }) => epics.includes(details.instrument.epic));
     } catch (error) {
-      if (!isUnknownEpicError(error)) throw error;
-      return bisectBatch(epics);
+      if (isUnknownEpicError(error)) return null;
+      throw error;
     }
   }
 
   async function bisectBatch(epics: string[]): Promise<QuotedMarket[]> {
+    if (epics.every((epic) => unknownEpics.has(epic))) return [];
     if (epics.length === 1) {
       for (const epic of epics) unknownEpics.add(epic);
       return [];
@@ -58,12 +65,13 @@ export function createMarketLoader(requestBatch: LoadMarkets): LoadMarkets {
   }
 
   return function loadMarkets(epics) {
-    const requestableEpics = [...new Set(epics)].filter(
-      (epic) => EPIC_PATTERN.test(epic) && !unknownEpics.has(epic),
-    );
-    const groups = groupBy(requestableEpics, (epic) => untestedHalfByEpic.get(epic));
-    return loadBatches(
-      [...groups.values()].flatMap((group) => splitIntoBatches(group, MAX_BATCH_SIZE)),
-    );
+    const validEpics = [...new Set(epics)].filter((epic) => EPIC_PATTERN.test(epic));
+    const requestableEpics = validEpics.filter((epic) => !unknownEpics.has(epic));
+    // An outage can mark every epic as unknown, so they are retried when no other is requested.
+    const groups =
+      requestableEpics.length === 0
+        ? [validEpics]
+        : [...groupBy(requestableEpics, (epic) => untestedHalfByEpic.get(epic)).values()];
+    return loadBatches(groups.flatMap((group) => splitIntoBatches(group, MAX_BATCH_SIZE)));
   };
 }

@@ -1,8 +1,7 @@
 import { dequal } from 'dequal';
 import type * as v from 'valibot';
 import { groupBy, indexBy } from '../../domain/collections';
-import type { Deal } from '../../domain/deal';
-import type { DealList } from '../../services';
+import type { Deal, DealList } from '../../domain/deal';
 import { parseRow } from './parse-body';
 
 function getOpeningKey({ instrument, createdAt }: Deal): string {

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import type { Deal, Direction, Position, WorkingOrder } from '../../domain/deal';
+import type { Deal, Direction, Position, WorkingOrder, DealList } from '../../domain/deal';
 import type { DecimalString } from '../../domain/decimal';
-import type { DealList } from '../../domain/deal';
 import { parseDealList } from './deal-list';
 import {
   createOptionalField,
