@@ -69,6 +69,7 @@ export function calculatePlannedMarginCallDistance(
   const { marketKey, sign, unitValue, openingPrice, closingPrice, margin } = planned;
   const position: ProjectedPosition = {
     dealId: 'planned',
+    marketName: marketKey,
     price: closingPrice,
     exposure: sign * unitValue * closingPrice,
     margin,

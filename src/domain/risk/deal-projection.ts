@@ -9,6 +9,7 @@ export interface ProjectionOptions {
 /** An exit that closes a position, or an order that opens one. */
 export interface Fill {
   dealId: string;
+  marketName: string;
   kind: ExitKind | 'order';
   level: number;
 }
@@ -56,7 +57,12 @@ export function listPositionTerms(
     equitySlope: -equitySlope,
     margin: -position.releasableMargin,
     marginSlope: -marginSlope,
-    fill: { dealId: position.dealId, kind: exit.kind, level: exit.level },
+    fill: {
+      dealId: position.dealId,
+      marketName: position.marketName,
+      kind: exit.kind,
+      level: exit.level,
+    },
   };
   return [openTerm, exitTerm];
 }
@@ -92,7 +98,7 @@ export function listOrderTerms(order: ProjectedOrder, move: number): PathTerm[] 
     equitySlope: order.exposure * move,
     margin: order.addedMargin,
     marginSlope: 0,
-    fill: { dealId: order.dealId, kind: 'order', level: order.level },
+    fill: { dealId: order.dealId, marketName: order.marketName, kind: 'order', level: order.level },
   };
   return [fillTerm, ...listMarginGrowthTerms(order, move, start)];
 }

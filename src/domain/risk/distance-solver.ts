@@ -1,8 +1,14 @@
+import { MAX_MOVE_PERCENT } from './move';
 import type { EquityAndMargin } from './projection';
-import { calculateWorstChange, type ExcessPaths } from './worst-move';
+import {
+  calculateWorstChange,
+  createExcessPaths,
+  findWorstMove,
+  type ExcessPaths,
+  type MarketPaths,
+} from './worst-move';
 
-/** A rise of 1,000%. */
-export const MAX_DISTANCE = 10;
+const MAX_DISTANCE = MAX_MOVE_PERCENT / 100;
 
 /** Narrows `MAX_DISTANCE` to 4e-14. */
 const BISECTION_COUNT = 48;
@@ -10,7 +16,7 @@ const BISECTION_COUNT = 48;
 /** Excess equity below this share of the account is floating-point error, and counts as 0. */
 const RELATIVE_TOLERANCE = 1e-13;
 
-export type Solution =
+type Solution =
   { kind: 'noMargin' | 'atThreshold' | 'unreachable' } | { kind: 'reachable'; distance: number };
 
 /**
@@ -43,4 +49,21 @@ export function solveDistance(
     else safeDistance = middleDistance;
   }
   return { kind: 'reachable', distance: reachedDistance };
+}
+
+/** `move` is signed: negative for a fall. */
+export type MarketSolution =
+  Exclude<Solution, { kind: 'reachable' }> | { kind: 'reachable'; move: number };
+
+/** Solves the distance of one market, and adds its direction. */
+export function solveMarketMove(
+  current: EquityAndMargin,
+  paths: MarketPaths,
+  threshold: number,
+): MarketSolution {
+  const excessPaths = createExcessPaths(paths, threshold);
+  const solution = solveDistance(current, [excessPaths], threshold);
+  if (solution.kind !== 'reachable') return solution;
+  const sign = findWorstMove(excessPaths, solution.distance) > 0 ? 1 : -1;
+  return { kind: 'reachable', move: sign * solution.distance };
 }

@@ -6,9 +6,8 @@ import {
   type Distance,
   type PositionDistance,
 } from './distance';
-import { solveDistance, type Solution } from './distance-solver';
+import { solveMarketMove, type MarketSolution } from './distance-solver';
 import { removeFloatError } from './precision';
-import type { EquityAndMargin } from './projection';
 import {
   isEstimatedPosition,
   type LeftOutDeal,
@@ -17,7 +16,7 @@ import {
   type ProjectionModel,
 } from './projection-model';
 import { mapThresholds } from './thresholds';
-import { createExcessPaths, findWorstMove, type MarketPaths } from './worst-move';
+import type { MarketPaths } from './worst-move';
 
 /** Rows beyond this distance are shown as "100%+" and sorted by notional. */
 const MAX_SORTED_PERCENT = 100;
@@ -29,22 +28,6 @@ export interface PositionRisk extends ByThreshold<PositionDistance> {
   isHedged: boolean;
   /** A position in this market has a fallback price or an unknown margin. */
   isEstimate: boolean;
-}
-
-/** `move` is signed: negative for a fall. */
-type MarketSolution =
-  Exclude<Solution, { kind: 'reachable' }> | { kind: 'reachable'; move: number };
-
-function solveMarket(
-  current: EquityAndMargin,
-  paths: MarketPaths,
-  threshold: number,
-): MarketSolution {
-  const excessPaths = createExcessPaths(paths, threshold);
-  const solution = solveDistance(current, [excessPaths], threshold);
-  if (solution.kind !== 'reachable') return solution;
-  const sign = findWorstMove(excessPaths, solution.distance) > 0 ? 1 : -1;
-  return { kind: 'reachable', move: sign * solution.distance };
 }
 
 function createPositionDistance(
@@ -88,7 +71,7 @@ export function calculatePositionRisks(
   const rows = markets.flatMap(({ market, paths }) => {
     const positions = positionsByMarket.get(market) ?? [];
     const { marginCall, closeOut } = mapThresholds(thresholds, (threshold) =>
-      solveMarket(model.current, paths, threshold),
+      solveMarketMove(model.current, paths, threshold),
     );
     const isHedged = new Set(positions.map(({ valuation }) => valuation.terms.sign)).size > 1;
     const isEstimate = positions.some(({ valuation }) => isEstimatedPosition(valuation));

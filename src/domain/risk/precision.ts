@@ -1,3 +1,10 @@
+import {
+  createMoneyFromMinorUnits,
+  getMinorUnitDigits,
+  type CurrencyCode,
+  type Money,
+} from '../money';
+
 /** Two fractional moves that differ by less than this are the same move. */
 export const MOVE_TOLERANCE = 1e-10;
 
@@ -10,4 +17,10 @@ const DENOISE_FACTOR = 1e7;
 export function removeFloatError(value: number): number {
   // Adding 0 converts -0 to 0.
   return Math.round(value * DENOISE_FACTOR) / DENOISE_FACTOR + 0;
+}
+
+/** Rounds half away from zero. It avoids exact decimals, because a slider step calls it per row. */
+export function roundProjectedAmount(amount: number, currency: CurrencyCode): Money {
+  const minorUnits = removeFloatError(Math.abs(amount) * 10 ** getMinorUnitDigits(currency));
+  return createMoneyFromMinorUnits(Math.sign(amount) * Math.round(minorUnits), currency);
 }

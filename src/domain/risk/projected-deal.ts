@@ -17,6 +17,7 @@ export interface ProjectedExit {
 /** Amounts are in major units of the account currency. */
 export interface ProjectedPosition {
   dealId: string;
+  marketName: string;
   price: number;
   /** The notional, negative for a sell. A move `x` changes equity by `exposure * x`. */
   exposure: number;
@@ -30,6 +31,7 @@ export interface ProjectedPosition {
 
 export interface ProjectedOrder {
   dealId: string;
+  marketName: string;
   /** The current closing price. */
   price: number;
   level: number;
@@ -79,6 +81,7 @@ export function createProjectedPosition(
   const margin = valuation.margin.isKnown ? convertMoneyToNumber(valuation.margin.value) : 0;
   return createKnown({
     dealId: valuation.position.dealId,
+    marketName: valuation.position.instrument.name,
     price,
     exposure: terms.sign * exactNotional.value.toNumber(),
     margin,
@@ -102,6 +105,7 @@ export function createProjectedOrder(
   const margin = convertMoneyToNumber(valuation.margin.value);
   return createKnown({
     dealId: order.dealId,
+    marketName: order.instrument.name,
     price: closingPrice,
     level,
     fillMove: calculateMove(openingPrice, level),

@@ -1,7 +1,7 @@
 import type { Deal } from '../deal';
 import type { UnknownReason } from '../figure';
-import type { Instrument } from '../market';
-import { convertMoneyToNumber, type CurrencyCode } from '../money';
+import type { Instrument, MarketDetails } from '../market';
+import { convertMoneyToNumber } from '../money';
 import type { AccountValuation } from '../valuation/account-valuation';
 import type { DealTerms } from '../valuation/deal-terms';
 import type { PositionValuation } from '../valuation/position-valuation';
@@ -15,8 +15,9 @@ import type { EquityAndMargin, MarketDeals } from './projection';
 /** The deals on one underlying, which move together. */
 export interface ProjectedMarket extends MarketDeals {
   key: string;
-  /** The instrument and closing price of the first deal. They name the market and its points. */
+  /** The instrument, details and closing price are those of the first deal. */
   instrument: Instrument;
+  details: MarketDetails | null;
   price: number;
 }
 
@@ -42,7 +43,7 @@ export interface LeftOutDeals {
 
 /** An account converted to floating point once, for every projection of it. */
 export interface ProjectionModel {
-  currency: CurrencyCode;
+  valuation: AccountValuation;
   current: EquityAndMargin;
   marketByKey: ReadonlyMap<string, ProjectedMarket>;
   positions: ModelledPosition[];
@@ -66,8 +67,9 @@ export function isEstimatedPosition({ price, margin }: PositionValuation): boole
 export function createProjectionModel(account: AccountValuation): ProjectionModel {
   const { isHedgeOffset, isOrderMarginHeld } = account.marginComparison;
   const marketByKey = new Map<string, ProjectedMarket>();
-  const getOrCreateMarket = ({ instrument }: Deal, { marketKey }: DealTerms, price: number) => {
-    const newMarket = { key: marketKey, instrument, price, positions: [], orders: [] };
+  const getOrCreateMarket = ({ instrument }: Deal, terms: DealTerms, price: number) => {
+    const { marketKey, details } = terms;
+    const newMarket = { key: marketKey, instrument, details, price, positions: [], orders: [] };
     const market: ProjectedMarket = marketByKey.get(marketKey) ?? newMarket;
     marketByKey.set(marketKey, market);
     return market;
@@ -98,7 +100,7 @@ export function createProjectionModel(account: AccountValuation): ProjectionMode
   }
 
   return {
-    currency: account.account.currency,
+    valuation: account,
     current: {
       equity: convertMoneyToNumber(account.equity),
       margin: convertMoneyToNumber(account.marginUsed),
