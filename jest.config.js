@@ -22,6 +22,8 @@ const nodeProject = {
   transform: { '\\.m?[jt]sx?$': 'babel-jest' },
 };
 
+const ANDROID_WIDGET_TEST_GLOB = '**/src/widgets/android/*.test.ts';
+
 const createPlatformProject = (platform, testMatch) => ({
   ...sharedOptions,
   displayName: platform,
@@ -36,7 +38,11 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     nodeProject,
-    createPlatformProject('ios', ['**/*.test.ts', '**/*.test.tsx']),
-    createPlatformProject('android', ['**/*.test.tsx', '**/src/device/**/*.test.ts']),
+    createPlatformProject('ios', ['**/*.test.ts', '**/*.test.tsx', `!${ANDROID_WIDGET_TEST_GLOB}`]),
+    createPlatformProject('android', [
+      '**/*.test.tsx',
+      '**/src/device/**/*.test.ts',
+      ANDROID_WIDGET_TEST_GLOB,
+    ]),
   ],
 };
