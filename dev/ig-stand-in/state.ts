@@ -75,10 +75,15 @@ export interface StandInState {
   createdDealCount: number;
 }
 
+// Not structuredClone: under Jest it returns objects of another realm, or is a polyfill.
+export const cloneJson = <Value>(value: Value) => JSON.parse(JSON.stringify(value)) as Value;
+
 export function createAccountStates(fixture: Fixture): AccountState[] {
-  // Not structuredClone: under Jest it returns objects of another realm, or is a polyfill.
-  const accounts: FixtureAccount[] = JSON.parse(JSON.stringify(fixture.accounts));
-  return accounts.map((account) => ({ ...account, closedPositions: [], lastQuotes: {} }));
+  return cloneJson(fixture.accounts).map((account) => ({
+    ...account,
+    closedPositions: [],
+    lastQuotes: {},
+  }));
 }
 
 function createEnvironmentState(environment: Environment, fixture: Fixture): EnvironmentState {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { getFixtureName, loadFixture } from '../fixtures/load-fixture';
-import { createAccountStates, createState, type StandInState } from '../state';
-import type { Fixture, FixtureAccount } from '../wire-types';
+import { cloneJson, createAccountStates, createState, type StandInState } from '../state';
+import type { Fixture } from '../wire-types';
 import { createAccountControls } from './account-controls';
 import { createConnectionControls, releaseHeldResponses } from './connection-controls';
 import {
@@ -56,8 +56,8 @@ export function createControls(state: StandInState, initialFixture: string | Fix
     },
 
     /** A copy of the selected account's rows; from live unless `environment` is given. */
-    getAccount: defineControl(ACCOUNT_ENTRIES, (target): FixtureAccount =>
-      JSON.parse(JSON.stringify(selectAccounts(state, target)[0])),
+    getAccount: defineControl(ACCOUNT_ENTRIES, (target) =>
+      cloneJson(selectAccounts(state, target)[0]),
     ),
   };
 }

@@ -46,7 +46,7 @@ export function createControlRouter(state: StandInState, controls: StandInContro
   for (const [name, control] of Object.entries(controls)) {
     router.post(`/${name}`, (request, response) => {
       try {
-        response.json({ result: control(request.body) });
+        response.json({ result: (control as (input: unknown) => unknown)(request.body) });
       } catch (error) {
         response.status(400).json({ error: String(error) });
       }

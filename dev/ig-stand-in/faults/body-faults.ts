@@ -28,7 +28,7 @@ function createRowFault<Route extends keyof ListBodies & RouteName>(
     respond: ({ getResponse }) => {
       const response = getResponse();
       if (response.status !== 200) return response;
-      const body: Partial<ListBodies> = JSON.parse(response.body);
+      const body = JSON.parse(response.body) as Partial<ListBodies>;
       return createJsonResponse({ ...body, [route]: body[route]?.map(transformRow) });
     },
   };
@@ -72,7 +72,7 @@ export const BODY_FAULTS = {
     respond: ({ request, getResponse }) => {
       const response = getResponse();
       if (response.status !== 200 || !request.query.epics) return response;
-      const { marketDetails }: ListBodies = JSON.parse(response.body);
+      const { marketDetails } = JSON.parse(response.body) as ListBodies;
       const isComplete = marketDetails.length === request.query.epics.split(',').length;
       return isComplete ? response : createErrorResponse(404, 'error.public-api.epic-not-found');
     },
