@@ -1,11 +1,6 @@
-import { indexBy } from '../collections';
-import type { Direction } from '../deal';
 import type { Decimal } from '../decimal';
-import type { Instrument } from '../market';
 import type { Timestamp } from '../time';
-import type { PositionValuation } from '../valuation/position-valuation';
-import { getFundingRateKey, type FundingRate } from './funding-rate';
-import { calculateHoldingCost } from './holding-cost';
+import type { FundingRate } from './funding-rate';
 
 /** Yearly rates above this, as a cost or a credit, are taken to be typing errors. */
 const MAX_RATE_PERCENT = 100;
@@ -34,25 +29,4 @@ export function resolveFundingRateEntry(
       effectiveAt: now,
     },
   };
-}
-
-export interface MissingFundingRate {
-  epic: string;
-  direction: Direction;
-  instrument: Instrument;
-}
-
-/** Lists each instrument and direction, once, whose cost a typed rate would make known. */
-export function findMissingFundingRates(
-  positions: readonly PositionValuation[],
-  rates: readonly FundingRate[],
-): MissingFundingRate[] {
-  const rateByKey = indexBy(rates, getFundingRateKey);
-  const missingRates = positions.flatMap((valuation) => {
-    const { instrument, direction } = valuation.position;
-    const target = { epic: instrument.epic, direction, instrument };
-    const cost = calculateHoldingCost(valuation, rateByKey.get(getFundingRateKey(target)));
-    return cost.kind === 'unknown' && cost.reason === 'fundingRateMissing' ? target : [];
-  });
-  return [...indexBy(missingRates, getFundingRateKey).values()];
 }
