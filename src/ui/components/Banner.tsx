@@ -24,14 +24,19 @@ interface BannerProps {
 export function Banner({ status, title, message, action, onDismiss }: BannerProps) {
   const colors = useColors();
   const { tone, fill } = statusColors[status];
-  useAnnouncement(title);
+  const isUrgent = status === 'warning' || status === 'danger';
+  useAnnouncement(isUrgent ? title : undefined);
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <View style={styles.icon}>
         <Icon icon={statusIcons[status]} color={tone} />
       </View>
       <View style={[styles.body, !action && styles.bodyWithoutAction]}>
-        <View accessible role="alert" aria-label={joinSpokenParts([title, message])}>
+        <View
+          accessible
+          role={isUrgent ? 'alert' : 'group'}
+          aria-label={joinSpokenParts([title, message])}
+        >
           <Text weight="medium" tone={tone}>
             {title}
           </Text>

@@ -14,7 +14,7 @@ interface ChipProps extends Action {
   icon?: LucideIcon;
   /** Makes the chip one option of a radio group. */
   isSelected?: boolean;
-  /** Shares the width of a `ChipGroup` with its siblings. */
+  /** Fills the width of its parent. */
   isStretched?: boolean;
   spokenLabel?: string;
 }
@@ -28,7 +28,7 @@ export function Chip({ label, onPress, icon, isSelected, isStretched, spokenLabe
       aria-checked={isSelected}
       aria-label={spokenLabel}
       onPress={onPress}
-      style={[styles.target, isStretched ? styles.stretched : styles.fitted]}
+      style={[styles.target, !isStretched && styles.fitted]}
     >
       <View
         style={[
@@ -57,7 +57,6 @@ export function ChipGroup({ children, label }: { children: ReactNode; label?: st
 const styles = StyleSheet.create({
   target: { maxWidth: '100%', paddingVertical: spacing.xs },
   fitted: { alignSelf: 'flex-start' },
-  stretched: { flexGrow: 1 },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

@@ -32,7 +32,13 @@ export function DistanceBar({
   const { trackHeight, tickHeight } = SIZES[size];
   const segments = getDistanceSegments(marginCallFraction, closeOutFraction);
   return (
-    <View accessible role="img" aria-label={spokenSummary} style={styles.bar}>
+    <View
+      // In a row, the row is the one element that a screen reader focuses.
+      accessible={size === 'large'}
+      role="img"
+      aria-label={spokenSummary}
+      style={styles.bar}
+    >
       <View style={[styles.tick, { height: tickHeight, backgroundColor: colors.text }]} />
       <View style={styles.track}>
         {segments.map(({ color, startFraction, endFraction }) => (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { radii, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/use-colors';
@@ -10,19 +10,11 @@ interface FieldFrameProps {
   isFocused: boolean;
   isInvalid: boolean;
   onPress: () => void;
-  trailing?: ReactNode;
   children: ReactNode;
 }
 
 /** The container of an input. A press anywhere on it focuses the input. */
-export function FieldFrame({
-  label,
-  isFocused,
-  isInvalid,
-  onPress,
-  trailing,
-  children,
-}: FieldFrameProps) {
+export function FieldFrame({ label, isFocused, isInvalid, onPress, children }: FieldFrameProps) {
   const colors = useColors();
   const validBorderColor = isFocused ? colors.accent : colors.surface;
   return (
@@ -38,29 +30,22 @@ export function FieldFrame({
         },
       ]}
     >
-      <View style={styles.content}>
-        {label ? (
-          <Text aria-hidden variant="caption" tone="muted" style={styles.label}>
-            {label}
-          </Text>
-        ) : null}
-        {children}
-      </View>
-      {trailing}
+      {label ? (
+        <Text aria-hidden variant="caption" tone="muted" style={styles.label}>
+          {label}
+        </Text>
+      ) : null}
+      {children}
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderWidth: 2,
     borderRadius: radii.field,
   },
-  content: { flexGrow: 1, flexShrink: 1 },
   // The input is taller than its text, to be a full touch target, so it overlaps the label.
   label: { marginTop: 10, marginBottom: -6 },
 });

@@ -1,9 +1,11 @@
 import Diff from 'lucide-react-native/icons/diff';
+import { useContext } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { getMaxFontScale, typography } from '../../theme/typography';
 import { FieldFrame } from './FieldFrame';
+import { IsInFieldGroupContext } from './FieldGroup';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -24,7 +26,7 @@ interface NumberFieldProps extends FieldInputProps, FieldMessageProps {
 }
 
 /** Longer text is shown in the compact size, so that a 9-digit amount fits at 320 points. */
-const MAX_LARGE_TEXT_LENGTH = 7;
+const MAX_LARGE_TEXT_LENGTH = 9;
 /** From this window width, three compact fields have equal widths. */
 const REGULAR_WINDOW_WIDTH = 375;
 
@@ -49,45 +51,33 @@ export function NumberField({
   const variant =
     size === 'large' && value.length <= MAX_LARGE_TEXT_LENGTH ? 'largeField' : 'field';
   const { fontFamily, fontSize, letterSpacing } = typography[variant];
+  const isInGroup = useContext(IsInFieldGroupContext);
   const unitTone = value ? 'text' : 'muted';
-
-  const signButton = (
-    <IconButton
-      icon={Diff}
-      label={`Change the sign of ${label}`}
-      color="accent"
-      isAtRightEdge
-      onPress={() => onChangeText(toggleSign(value))}
-    />
-  );
+  // Pasted text can already contain a unit.
+  const visiblePrefix = value.includes(prefix) ? '' : prefix;
+  const visibleSuffix = value.includes(suffix) ? '' : suffix;
 
   return (
-    <View style={size === 'large' ? styles.large : styles.compact}>
+    <View style={isInGroup && styles[size]}>
       <FieldFrame
         label={label}
         isFocused={isFocused}
         isInvalid={isInvalid || Boolean(error)}
         onPress={focusInput}
-        trailing={isSigned && signButton}
       >
-        <View
-          style={[
-            styles.line,
-            size === 'large' && styles.largeLine,
-            windowWidth >= REGULAR_WINDOW_WIDTH && styles.regularLine,
-          ]}
-        >
-          {/* Pasted text can already contain the unit. */}
-          <Text aria-hidden variant={variant} tone={unitTone}>
-            {value.includes(prefix) ? '' : prefix}
-          </Text>
-          <View style={styles.inputArea}>
-            {/* An invisible copy of the text sizes the field and positions the suffix. */}
-            <Text aria-hidden variant={variant} numberOfLines={1} style={styles.sizer}>
-              {value || placeholder}
+        <View style={windowWidth >= REGULAR_WINDOW_WIDTH && styles.regularWidth}>
+          {/* An invisible copy of the text sizes the field and positions the suffix. */}
+          <View aria-hidden style={[styles.sizingLine, isSigned && styles.signedLine]}>
+            <Text variant={variant} numberOfLines={1} style={styles.invisibleText}>
+              {visiblePrefix + (value || placeholder)}
             </Text>
+            <Text variant={variant} tone={unitTone}>
+              {visibleSuffix}
+            </Text>
+          </View>
+          <View style={[StyleSheet.absoluteFill, styles.inputLine]}>
             <Text aria-hidden variant={variant} tone={unitTone}>
-              {value.includes(suffix) ? '' : suffix}
+              {visiblePrefix}
             </Text>
             <TextInput
               ref={inputRef}
@@ -101,6 +91,15 @@ export function NumberField({
               {...inputProps}
               style={[inputProps.style, styles.input, { fontFamily, fontSize, letterSpacing }]}
             />
+            {isSigned && (
+              <IconButton
+                icon={Diff}
+                label={`Change the sign of ${label}`}
+                color="accent"
+                isAtRightEdge
+                onPress={() => onChangeText(toggleSign(value))}
+              />
+            )}
           </View>
         </View>
       </FieldFrame>
@@ -112,18 +111,11 @@ export function NumberField({
 const styles = StyleSheet.create({
   compact: { flexGrow: 1, maxWidth: '100%' },
   large: { width: '100%' },
-  line: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_SIZE },
-  regularLine: { minWidth: 76 },
-  largeLine: { minHeight: 58 },
-  inputArea: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    minWidth: MIN_TOUCH_SIZE,
-    paddingVertical: spacing.xs,
-  },
-  sizer: { flexShrink: 1, opacity: 0, paddingRight: 2 },
-  input: { position: 'absolute', top: 0, bottom: 0, left: 0, width: '100%' },
+  regularWidth: { minWidth: 76 },
+  // No child may grow: Yoga would then give the field the whole width of its group.
+  sizingLine: { flexDirection: 'row', paddingVertical: spacing.sm },
+  signedLine: { paddingRight: MIN_TOUCH_SIZE },
+  invisibleText: { flexShrink: 1, opacity: 0, paddingRight: 1 },
+  inputLine: { flexDirection: 'row', alignItems: 'center' },
+  input: { flex: 1, minWidth: 0, alignSelf: 'stretch' },
 });

@@ -14,6 +14,8 @@ export interface RowTextProps {
   valueDetailTone?: Tone;
 }
 
+const MAX_SHORT_LABEL_LENGTH = 22;
+
 /** `label` and `value` on the first line, with their details on the second. */
 export function RowText({
   label,
@@ -27,6 +29,7 @@ export function RowText({
   return (
     <View style={styles.text}>
       <SplitLine
+        isStartWrappable={label.length > MAX_SHORT_LABEL_LENGTH}
         start={
           <Text tone={labelTone} weight={detail ? 'medium' : 'regular'}>
             {label}

@@ -23,6 +23,7 @@ export function SectionHeader({ title, subtitle, action, note }: SectionHeaderPr
   return (
     <View>
       <SplitLine
+        isStartWrappable={Boolean(action)}
         start={
           <Text variant="heading" style={styles.title}>
             {title}

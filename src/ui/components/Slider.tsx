@@ -22,6 +22,7 @@ interface SliderProps {
 }
 
 const THUMB_SIZE = 24;
+const MAX_DECIMAL_PLACES = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export function Slider({
@@ -36,13 +37,15 @@ export function Slider({
 }: SliderProps) {
   const colors = useColors();
   const haptics = useContext(HapticsContext);
-  const clampValue = (candidate: number) => Math.min(maximum, Math.max(minimum, candidate));
+  const getFraction = (point: number) => clampFraction((point - minimum) / (maximum - minimum));
+  const stepCount = Math.round((maximum - minimum) / step);
+  const stepIndex = Math.round(getFraction(value) * stepCount);
 
-  function changeValue(candidate: number) {
-    const nextValue = clampValue(candidate);
-    if (nextValue === value) return;
+  // Comparing indexes leaves a typed `value` alone when it is between steps or out of range.
+  function changeStepIndex(nextIndex: number) {
+    if (nextIndex === stepIndex || nextIndex < 0 || nextIndex > stepCount) return;
     haptics.playStep();
-    onChange(nextValue);
+    onChange(Number((minimum + nextIndex * step).toFixed(MAX_DECIMAL_PLACES)));
   }
 
   return (
@@ -53,21 +56,22 @@ export function Slider({
         accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
-        aria-valuemax={Math.round((maximum - minimum) / step)}
-        aria-valuenow={Math.round((clampValue(value) - minimum) / step)}
+        aria-valuemax={stepCount}
+        aria-valuenow={stepIndex}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) =>
-          changeValue(nativeEvent.actionName === 'increment' ? value + step : value - step)
+          changeStepIndex(stepIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
         }
       >
         <View aria-hidden>
           <NativeSlider
-            value={clampValue(value)}
-            minimumValue={minimum}
-            maximumValue={maximum}
-            step={step}
-            onValueChange={changeValue}
+            // One-based, because the library treats a `value` of 0 as absent.
+            value={stepIndex + 1}
+            minimumValue={1}
+            maximumValue={stepCount + 1}
+            step={1}
+            onValueChange={(stepNumber) => changeStepIndex(Math.round(stepNumber) - 1)}
             tapToSeek
             thumbSize={THUMB_SIZE}
             thumbTintColor={colors.accent}
@@ -80,7 +84,7 @@ export function Slider({
       {marker && (
         <SliderMarker
           label={marker.label}
-          fraction={clampFraction((marker.value - minimum) / (maximum - minimum))}
+          fraction={getFraction(marker.value)}
           trackInset={THUMB_SIZE / 2}
         />
       )}

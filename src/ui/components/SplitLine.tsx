@@ -6,13 +6,15 @@ import { spacing } from '../../theme/layout';
 interface SplitLineProps {
   start: ReactNode;
   end?: ReactNode;
+  /** Wraps the text of `start` first, so that a short `end` stays beside it. */
+  isStartWrappable?: boolean;
 }
 
 /** Aligns `start` left and `end` right. `end` wraps to its own line when both do not fit. */
-export function SplitLine({ start, end }: SplitLineProps) {
+export function SplitLine({ start, end, isStartWrappable = false }: SplitLineProps) {
   return (
     <View style={styles.line}>
-      <View style={styles.start}>{start}</View>
+      <View style={[styles.start, isStartWrappable && styles.wrappableStart]}>{start}</View>
       {end ? <View style={styles.end}>{end}</View> : null}
     </View>
   );
@@ -27,5 +29,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
   },
   start: { flexGrow: 1, maxWidth: '100%' },
+  wrappableStart: { flexBasis: '58%' },
   end: { maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
 import { fontFamilies, typography } from '../../theme/typography';
 import type { Action } from './action';
 import { FieldFrame } from './FieldFrame';
@@ -25,14 +25,16 @@ export function TextField({ error, hint, action, isLabelHidden, ...fieldProps }:
         isFocused={isFocused}
         isInvalid={Boolean(error)}
         onPress={focusInput}
-        trailing={action && <LinkButton {...action} align="right" />}
       >
-        <TextInput
-          ref={inputRef}
-          placeholder={isLabelHidden ? label : undefined}
-          {...inputProps}
-          style={[inputProps.style, styles.input]}
-        />
+        <View style={styles.line}>
+          <TextInput
+            ref={inputRef}
+            placeholder={isLabelHidden ? label : undefined}
+            {...inputProps}
+            style={[inputProps.style, styles.input]}
+          />
+          {action && <LinkButton {...action} align="right" />}
+        </View>
       </FieldFrame>
       <FieldMessage error={error} hint={hint} />
     </View>
@@ -40,10 +42,13 @@ export function TextField({ error, hint, action, isLabelHidden, ...fieldProps }:
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   // No `lineHeight`: on iOS it shifts the text of a single-line input downwards.
   input: {
-    width: '100%',
+    flex: 1,
+    minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
     fontFamily: fontFamilies.medium,
     fontSize: typography.body.fontSize,
   },
