@@ -1,3 +1,4 @@
+import { URLSearchParams } from 'node:url';
 import express, { type Request, type Response } from 'express';
 import type { Environment } from '../../../src/domain/account';
 import { respondWithFaults } from '../faults/respond-with-faults';
@@ -9,9 +10,7 @@ const MAX_RECORDED_REQUEST_COUNT = 20_000;
 
 function toIgRequest(request: Request, environment: Environment, timeMs: number): IgRequest {
   const { method, path } = request;
-  const query = Object.fromEntries(
-    Object.entries(request.query).map(([name, value]) => [name, String(value)]),
-  );
+  const query = Object.fromEntries(new URLSearchParams(request.url.split('?')[1]));
   return {
     environment,
     route: getRouteName(method, path, query),

@@ -127,3 +127,9 @@ form:not(:has(label)) {
   display: inline-flex;
   margin-right: 8px;
 }
+form:not(:has(label)) button {
+  width: auto;
+}
+select {
+  text-overflow: ellipsis;
+}

@@ -63,7 +63,6 @@ export const ERROR_FAULTS = {
   'api-key-revoked': createErrorFault(403, `${SECURITY}api-key-revoked`),
   'api-key-restricted': createErrorFault(403, `${SECURITY}api-key-restricted`),
   'endpoint-unavailable': createErrorFault(403, 'endpoint.unavailable.for.api-key'),
-  'share-dealing-default': createErrorFault(403, `${FAILURE}stockbroking-not-supported`, SIGN_IN),
 
   'epic-not-found': createErrorFault(404, `${API}epic-not-found`, ['marketDetails']),
   'invalid-url': createErrorFault(404, 'invalid.url', ['marketDetails']),

@@ -48,6 +48,12 @@ test('sign-in-rejects-old-tokens refuses a sign-in that carries tokens', async (
   expect((await context.client.signIn()).status).toBe(401);
 });
 
+test('share-dealing-default refuses only a version 2 sign-in', async () => {
+  context.controls.injectFault({ name: 'share-dealing-default' });
+  const responses = [await context.client.signIn({}, 2), await context.client.signIn({}, 3)];
+  expect(responses.map(({ status }) => status)).toEqual([403, 200]);
+});
+
 describe('caching-proxy', () => {
   beforeEach(async () => {
     await getPositions();
