@@ -59,6 +59,7 @@ function calculateReleasedMargin(
 ): Decimal {
   const size = terms.size.minus(closedSize);
   const unitValue = mapFigure(terms.contractValue, (value) => value.times(size));
+  // The newest fallback price wins, so the remainder is valued at the same price as the whole.
   const fallbackPrice = { price: price.value.toString(), recordedAt: Infinity };
   const rest = valuePosition(position, { ...terms, size, unitValue }, filledSize, fallbackPrice);
   if (!margin.isKnown || !rest.margin.isKnown) return ZERO;
@@ -85,7 +86,7 @@ function findClosing(
 
   let insufficientCount = 0;
   let sufficientCount = Math.ceil(target.terms.size.dividedBy(sizeStep).toNumber());
-  if (!isEnough(sufficientCount)) return null;
+  if (!Number.isSafeInteger(sufficientCount) || !isEnough(sufficientCount)) return null;
   while (sufficientCount - insufficientCount > 1) {
     const middleCount = Math.floor((insufficientCount + sufficientCount) / 2);
     if (isEnough(middleCount)) sufficientCount = middleCount;
