@@ -34,7 +34,7 @@ export interface WidgetAge {
   isStale: boolean;
   /** "As of Mon 14:30", or "Out of date · 11 Jan 14:30" */
   text: string;
-  /** "Mon 14:30", or "Old: 11 Jan" */
+  /** "14:30", or "Old: 11 Jan" */
   inlineText: string;
   /** "14:30", or "11 Jan" */
   gaugeText: string;

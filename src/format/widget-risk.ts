@@ -97,6 +97,9 @@ function calculateGraphics({ distances, positions }: AccountRisk) {
 
 export function buildWidgetRisk(summary: AccountSummary, isDemo: boolean): WidgetRisk {
   const { phrase, sentence, ...headline } = createHeadline(summary.risk);
+  const inlineText = isDemo ? `Demo: ${phrase}` : phrase.charAt(0).toUpperCase() + phrase.slice(1);
+  // "Account" would overstate the scope of a distance that leaves a position out.
+  const hasAccountPrefix = !isDemo && summary.risk.leftOut.positions.totalCount === 0;
   const closest = describeClosestPosition(summary);
   const sentences = [
     isDemo ? 'Demo account.' : '',
@@ -108,8 +111,8 @@ export function buildWidgetRisk(summary: AccountSummary, isDemo: boolean): Widge
     ...closest,
     ...calculateGraphics(summary.risk),
     isDemo,
-    accountText: `${isDemo ? 'Demo account' : 'Account'}: ${phrase}`,
-    inlineText: isDemo ? `Demo: ${phrase}` : phrase.charAt(0).toUpperCase() + phrase.slice(1),
+    accountText: hasAccountPrefix ? `Account: ${phrase}` : inlineText,
+    inlineText,
     spokenText: sentences.filter(Boolean).join(' '),
   };
 }

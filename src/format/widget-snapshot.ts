@@ -38,15 +38,14 @@ export function buildWidgetSnapshot(input: WidgetInput | null): WidgetSnapshot {
   const { summary, syncedAt, environment } = input;
   const isDemo = environment === 'demo';
   const timeText = formatTime(syncedAt);
-  const weekdayTimeText = formatWeekdayTime(syncedAt);
   const dateText = formatDate(syncedAt, syncedAt);
   return {
     isConnected: true,
     staleAt: syncedAt + WIDGET_STALE_AFTER_MS,
     freshAge: {
       isStale: false,
-      text: `As of ${weekdayTimeText}`,
-      inlineText: weekdayTimeText,
+      text: `As of ${formatWeekdayTime(syncedAt)}`,
+      inlineText: timeText,
       gaugeText: timeText,
     },
     // A stale widget can stay for weeks, so it names the date instead of the weekday.

@@ -10,7 +10,7 @@ const PADDING_DP = 14;
 const WIDE_LAYOUT_MIN_WIDTH_DP = 270;
 /** A shorter widget omits the bar and the closest position, so that its age stays visible. */
 const FULL_LAYOUT_MIN_HEIGHT_DP = 165;
-const FULL_WIDE_LAYOUT_MIN_HEIGHT_DP = 150;
+const FULL_WIDE_LAYOUT_MIN_HEIGHT_DP = 135;
 
 const COLUMN_STYLE = { flex: 1, width: 0 } as const;
 
@@ -26,7 +26,7 @@ function Card(props: { colors: Colors; spokenText: string; children: ReactNode }
         height: 'match_parent',
         justifyContent: 'center',
         paddingHorizontal: PADDING_DP,
-        paddingVertical: 10,
+        paddingVertical: 12,
         borderRadius: 24,
         backgroundColor: props.colors.surface,
       }}
@@ -69,6 +69,7 @@ export function HomeView({ snapshot, now, size, colors }: HomeViewProps) {
   // A stale figure loses its emphasis, unless it is a warning.
   const fundsColor = age.isStale && funds.tone === 'accent' ? colors.muted : colors[funds.tone];
   const riskColor = age.isStale && risk.tone === 'text' ? colors.muted : colors[risk.tone];
+  const footerCellStyle = isWide ? COLUMN_STYLE : ({ width: 'match_parent' } as const);
   const spokenText = `${funds.label} ${funds.amountText}. ${risk.spokenText} ${age.text}`;
 
   return (
@@ -99,18 +100,36 @@ export function HomeView({ snapshot, now, size, colors }: HomeViewProps) {
           colors={colors}
         />
       )}
-      {isWide ? (
-        <FlexWidget style={{ flex: 1, height: 0 }} />
-      ) : (
-        <TextLine text={risk.accountText} color={riskColor} isEmphasised />
-      )}
+      {isWide && <FlexWidget style={{ flex: 1, height: 0 }} />}
+      {!isWide && <TextLine text={risk.accountText} color={riskColor} isEmphasised />}
       {hasClosestPosition && (
         <TextLine text={`${risk.closestName}:`} color={colors.muted} isTruncated />
       )}
-      {hasClosestPosition && (
-        <TextLine text={risk.closestText} color={colors.muted} isEmphasised={isWide} />
-      )}
-      <TextLine text={age.text} color={age.isStale ? colors.warning : colors.muted} />
+      <FlexWidget
+        style={{
+          flexDirection: isWide ? 'row' : 'column',
+          alignItems: 'flex-end',
+          width: 'match_parent',
+        }}
+      >
+        {hasClosestPosition && (
+          <FlexWidget style={footerCellStyle}>
+            <TextLine
+              text={risk.closestText}
+              color={isWide && !age.isStale ? colors.text : colors.muted}
+              fontSize={isWide ? 14 : 12}
+              isEmphasised={isWide}
+            />
+          </FlexWidget>
+        )}
+        <FlexWidget style={footerCellStyle}>
+          <TextLine
+            text={age.text}
+            color={age.isStale ? colors.warning : colors.muted}
+            textAlign={isWide ? 'right' : 'left'}
+          />
+        </FlexWidget>
+      </FlexWidget>
     </Card>
   );
 }

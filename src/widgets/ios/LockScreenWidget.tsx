@@ -9,6 +9,7 @@ import {
   gaugeStyle,
   lineLimit,
   minimumScaleFactor,
+  multilineTextAlignment,
   truncationMode,
 } from '@expo/ui/swift-ui/modifiers';
 import { createWidget, type WidgetEnvironment } from 'expo-widgets';
@@ -36,7 +37,9 @@ function LockScreenLayout(
 
   if (!account) {
     const message = isConnected === false ? 'Not connected' : 'Open the app';
-    return <Text modifiers={[font({ size: 11, weight: 'semibold' }), background]}>{message}</Text>;
+    const size = widgetFamily === 'accessoryCircular' ? 10 : 15;
+    const style = [font({ size, weight: 'semibold' }), multilineTextAlignment('center')];
+    return <Text modifiers={[...style, background]}>{message}</Text>;
   }
 
   const { risk, age } = account;
