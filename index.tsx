@@ -21,9 +21,10 @@ import { createIosWidgetWriter } from './src/widgets/ios/ios-widget-writer';
 // Android also evaluates this file without a screen, to redraw the widget. Module scope must
 // therefore never prompt, open the database or send a request.
 
+const CREDENTIALS_KEY = 'ig-credentials';
 const DATABASE_NAME = 'position-tracker';
 
-const deviceServices = createDeviceServices();
+const deviceServices = createDeviceServices(CREDENTIALS_KEY);
 const createWidgetWriter =
   Platform.OS === 'ios' ? createIosWidgetWriter : createAndroidWidgetWriter;
 

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { credentialStore } from './credential-store';
+import { createCredentialStore } from './credential-store';
 
 const mockItems = new Map();
 jest.mock('expo-secure-store', () => ({
@@ -9,6 +9,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: jest.fn(async (key) => void mockItems.delete(key)),
 }));
 
+const credentialStore = createCredentialStore('ig-credentials');
 const credentials = { environment: 'demo', username: 'trader', password: 'p"£\\ 1', apiKey: 'key' };
 
 beforeEach(() => mockItems.clear());
@@ -16,6 +17,11 @@ beforeEach(() => mockItems.clear());
 test('reads back the written credentials', async () => {
   await credentialStore.write(credentials);
   expect(await credentialStore.read()).toEqual(credentials);
+});
+
+test('does not read the credentials of a store with another key', async () => {
+  await credentialStore.write(credentials);
+  expect(await createCredentialStore('stand-in-credentials').read()).toBeNull();
 });
 
 test('reads null after clear', async () => {
