@@ -27,3 +27,11 @@ test('omits a close-out that lies beyond the scale', () => {
 test('fills the bar when no threshold can be reached', () => {
   expect(calculateLengths(Infinity, Infinity)).toEqual({ beforeMarginCall: 1 });
 });
+
+test('fills the bar with the close-out zone at close-out', () => {
+  expect(calculateLengths(0, 0)).toEqual({ closeOut: 1 });
+});
+
+test('keeps the whole close-out marker at the end of the scale', () => {
+  expect(calculateLengths(20, 20)).toEqual({ beforeMarginCall: 0.95, closeOut: 0.05 });
+});

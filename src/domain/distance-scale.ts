@@ -24,12 +24,16 @@ export function calculateBarSegments(
   closeOutPercent: number,
   scalePercent: number,
 ): DistanceBarSegment[] {
-  const marginCallFraction = calculateScaleFraction(marginCallPercent, scalePercent);
-  const closeOutFraction = calculateScaleFraction(closeOutPercent, scalePercent);
+  if (closeOutPercent === 0) return [{ zone: 'closeOut', lengthFraction: 1 }];
+
+  // A close-out within the scale keeps its full length, so it moves left and never looks further.
+  const closeOutLength = closeOutPercent <= scalePercent ? CLOSE_OUT_LENGTH_FRACTION : 0;
+  const closeOutStart = Math.min(closeOutPercent / scalePercent, 1 - closeOutLength);
+  const marginCallStart = Math.min(marginCallPercent / scalePercent, closeOutStart);
   const segments: DistanceBarSegment[] = [
-    { zone: 'beforeMarginCall', lengthFraction: marginCallFraction },
-    { zone: 'marginCall', lengthFraction: closeOutFraction - marginCallFraction },
-    { zone: 'closeOut', lengthFraction: Math.min(CLOSE_OUT_LENGTH_FRACTION, 1 - closeOutFraction) },
+    { zone: 'beforeMarginCall', lengthFraction: marginCallStart },
+    { zone: 'marginCall', lengthFraction: closeOutStart - marginCallStart },
+    { zone: 'closeOut', lengthFraction: closeOutLength },
   ];
   return segments.filter((segment) => segment.lengthFraction > 0);
 }
