@@ -15,12 +15,15 @@ const CAN_COMPILE_BYTECODE = !(process.platform === 'linux' && process.arch === 
 /** Returns a function that finds the exported file of a platform by its extension. */
 function exportProject(projectDirectory: string, hasBytecode: boolean) {
   const outputDirectory = createTemporaryDirectory();
-  runExpoCli([
-    ...['export', projectDirectory, '--output-dir', outputDirectory],
-    ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
-    ...['--source-maps', '--max-workers', '2'],
-    ...(hasBytecode ? [] : ['--no-bytecode']),
-  ]);
+  runExpoCli(
+    [
+      ...['export', '--output-dir', outputDirectory],
+      ...PLATFORMS.flatMap((platform) => ['--platform', platform]),
+      ...['--source-maps', '--max-workers', '2'],
+      ...(hasBytecode ? [] : ['--no-bytecode']),
+    ],
+    projectDirectory,
+  );
   return (platform: string, extension: string) => {
     const directory = path.join(outputDirectory, '_expo/static/js', platform);
     const fileName = readdirSync(directory).find((name) => name.endsWith(extension));
