@@ -4,6 +4,7 @@ import path from 'node:path';
 import cors from 'cors';
 import express from 'express';
 import type { Environment } from '../../src/domain/account';
+import { getBasePath, getBaseUrls } from '../stand-in-address';
 import { createIgRouter } from './api/router';
 import { createControls, type StandInControls } from './controls/controls';
 import { createControlRouter } from './controls/router';
@@ -26,8 +27,6 @@ export interface IgStandIn {
   controls: StandInControls;
   close: () => Promise<void>;
 }
-
-const getBasePath = (environment: Environment) => `/${environment}/gateway/deal`;
 
 export async function startIgStandIn({
   port = 0,
@@ -52,7 +51,7 @@ export async function startIgStandIn({
 
   return {
     url,
-    baseUrls: { live: url + getBasePath('live'), demo: url + getBasePath('demo') },
+    baseUrls: getBaseUrls(url),
     controls,
     close: () =>
       new Promise((resolve) => {

@@ -1,0 +1,53 @@
+import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
+import { createIgBroker } from '../../src/broker/ig-broker';
+import { appLifecycle } from '../../src/device/app-lifecycle';
+import { clipboard } from '../../src/device/clipboard';
+import { systemClock } from '../../src/device/clock';
+import { links } from '../../src/device/links';
+import { bundledFxRates } from '../../src/fx/bundled-fx-rates';
+import type { Credentials, CredentialStore, Services } from '../../src/services';
+import { createRepository } from '../../src/storage/repository';
+import { migrations, schema } from '../../src/storage/schema';
+import { getBaseUrls } from '../stand-in-address';
+import { browserFileExchange } from './browser-file-exchange';
+import { createBrowserNotifier } from './browser-notifier';
+
+const CREDENTIALS_KEY = 'stand-in-credentials';
+
+/** Not secure. The preview reaches only the stand-in, so it never holds a real login. */
+const browserCredentialStore: CredentialStore = {
+  read: async () =>
+    JSON.parse(localStorage.getItem(CREDENTIALS_KEY) ?? 'null') as Credentials | null,
+  write: async (credentials) => localStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials)),
+  clear: async () => localStorage.removeItem(CREDENTIALS_KEY),
+};
+
+function createBrowserAdapter() {
+  return new LokiJSAdapter({
+    dbName: 'position-tracker',
+    schema,
+    migrations,
+    useWebWorker: false,
+    useIncrementalIndexedDB: true,
+    // LokiJS writes to IndexedDB on a timer, so a long interval would lose an edit on reload.
+    extraLokiOptions: { autosaveInterval: 50 },
+  });
+}
+
+export function createPreviewServices(standInUrl: string): Services {
+  return {
+    broker: createIgBroker({ baseUrls: getBaseUrls(standInUrl) }),
+    repository: createRepository(createBrowserAdapter),
+    credentialStore: browserCredentialStore,
+    deviceLock: { requestUnlock: async () => 'unlocked' },
+    notifier: createBrowserNotifier(),
+    widgetWriter: { writeSnapshot: async () => undefined },
+    fxRates: bundledFxRates,
+    clock: systemClock,
+    appLifecycle,
+    fileExchange: browserFileExchange,
+    haptics: { playStep: () => undefined, playSuccess: () => undefined },
+    clipboard,
+    links: { ...links, openSystemSettings: async () => alert('A phone opens its settings here.') },
+  };
+}

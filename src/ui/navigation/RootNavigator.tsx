@@ -1,0 +1,48 @@
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { ExampleExit } from '../app/example-context';
+import { useApp } from '../hooks/use-app';
+import { RootStack } from './RootStack';
+import type { RootParams } from './routes';
+import { useNavigationTheme } from './use-navigation-theme';
+
+export type NavigatorEntry = 'launch' | ExampleExit;
+
+function getInitialRouteNames(
+  entry: NavigatorEntry,
+  hasSeenWelcome: boolean,
+): (keyof RootParams)[] {
+  if (entry === 'connect') return ['Tabs', 'Connect'];
+  return entry === 'launch' && !hasSeenWelcome ? ['Welcome'] : ['Tabs'];
+}
+
+export function RootNavigator({ entry }: { entry: NavigatorEntry }) {
+  const { state, services } = useApp();
+  const theme = useNavigationTheme();
+  const navigation = useNavigationContainerRef<RootParams>();
+  const [isReady, setIsReady] = useState(false);
+  const [initialState] = useState(() => ({
+    routes: getInitialRouteNames(entry, state.getState().data.hasSeenWelcome).map((name) => ({
+      name,
+    })),
+  }));
+
+  useEffect(() => {
+    if (!isReady) return undefined;
+    return services.notifier.subscribeToAlertTaps((target) => {
+      if (target.screen === 'position') navigation.navigate('Position', { dealId: target.dealId });
+      else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+    });
+  }, [isReady, navigation, services]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={theme}
+      initialState={initialState}
+      onReady={() => setIsReady(true)}
+    >
+      <RootStack />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,26 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { fontFamilies, typography } from '../../theme/typography';
+import { useColors } from '../../theme/use-colors';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import type { RootParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootParams>();
+
+export function RootStack() {
+  const colors = useColors();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShadowVisible: false,
+        headerBackButtonDisplayMode: 'minimal',
+        headerTintColor: colors.text,
+        headerTitleAlign: 'center',
+        headerTitleStyle: { fontFamily: fontFamilies.semibold, fontSize: typography.body.fontSize },
+      }}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
+      <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,44 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Positions: undefined;
+  /** `epic` is the market that Market search chose. */
+  Plan: { epic: string } | undefined;
+  Account: undefined;
+};
+
+export type RootParams = {
+  Welcome: undefined;
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  Connect: undefined;
+  AccountPicker: undefined;
+
+  Position: { dealId: string; focus?: 'cover' | 'price' | 'fundingRate' };
+  SetAllCover: undefined;
+  ReduceCovers: undefined;
+
+  /** `dealId` selects that position's market. */
+  StressTest: { dealId: string } | undefined;
+  Thresholds: undefined;
+
+  MarketSearch: undefined;
+
+  FundingRates: undefined;
+  ChargeHistory: undefined;
+
+  Widgets: undefined;
+  Backup: undefined;
+  Privacy: undefined;
+  Glossary: undefined;
+};
+
+export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParams {}
+  }
+}

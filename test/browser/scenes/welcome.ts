@@ -1,0 +1,7 @@
+export const scenes = {
+  'first-launch': async ({ open, waitForText }) => {
+    await open();
+    await waitForText('Show a worked example');
+  },
+  example: ({ openExample }) => openExample(),
+};
