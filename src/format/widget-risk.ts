@@ -7,7 +7,7 @@ import {
 import type { AccountRisk } from '../domain/risk/account-risk';
 import { getDistancePercent } from '../domain/risk/distance';
 import type { WidgetRisk } from '../domain/widget-snapshot';
-import { formatDistance } from './ratios';
+import { formatDistancePercent } from './distance-text';
 import { formatCount } from './text';
 
 type Headline = Pick<WidgetRisk, 'tone' | 'distanceLabel' | 'distanceText' | 'gaugeText'> & {
@@ -15,12 +15,6 @@ type Headline = Pick<WidgetRisk, 'tone' | 'distanceLabel' | 'distanceText' | 'ga
   phrase: string;
   sentence: string;
 };
-
-/** An unreachable distance is beyond 100%, like any other that `formatDistance` caps. */
-function formatWidgetDistance(percent: number, isEstimate: boolean): string {
-  const text = Number.isFinite(percent) ? formatDistance(percent) : '100%+';
-  return isEstimate ? `≈${text}` : text;
-}
 
 function createStatusHeadline(tone: WidgetRisk['tone'], text: string, gaugeText: string): Headline {
   return {
@@ -54,7 +48,7 @@ function createHeadline({
   if (percent === null) return createStatusHeadline('warning', 'Risk unknown', '?');
 
   const isPartial = leftOutCount > 0;
-  const distanceText = formatWidgetDistance(percent, isEstimate || isPartial);
+  const distanceText = formatDistancePercent(percent, isEstimate || isPartial);
   const leftOutText = isPartial ? `, ${leftOutCount} left out` : '';
   const leftOutSentence = isPartial
     ? ` This leaves out ${formatCount(leftOutCount, 'position')}.`
@@ -78,7 +72,7 @@ function describeClosestPosition({ risk, positionByDealId }: AccountSummary) {
   }
   return {
     closestName: `${position.valuation.position.instrument.name} alone`,
-    closestText: `${formatWidgetDistance(percent, position.risk.isEstimate)} to close-out`,
+    closestText: `${formatDistancePercent(percent, position.risk.isEstimate)} to close-out`,
   };
 }
 

@@ -1,16 +1,16 @@
 import { Screen } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
 import { useAppState } from '../../hooks/use-app';
-import { FiguresNotice } from '../../shared/FiguresNotice';
 import { NoFigures } from '../../shared/NoFigures';
+import { ProblemBanner } from '../../shared/ProblemBanner';
+import { HomeHeader } from './HomeHeader';
 
 export function HomeScreen() {
   const hasSummary = useAppState((state) => state.summary !== null);
   return (
     <Screen kind="tab">
-      <TabHeader title="Free to trade" />
+      <HomeHeader />
       {hasSummary ? (
-        <FiguresNotice />
+        <ProblemBanner />
       ) : (
         <NoFigures
           connectTitle="See what’s really free to trade"
