@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fontFamilies, typography } from '../../theme/typography';
 import { useColors } from '../../theme/use-colors';
+import { AccountPickerScreen } from '../screens/connect/AccountPickerScreen';
+import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -21,6 +23,12 @@ export function RootStack() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
+      <Stack.Screen name="Connect" component={ConnectScreen} options={{ title: '' }} />
+      <Stack.Screen
+        name="AccountPicker"
+        component={AccountPickerScreen}
+        options={{ title: 'Choose an account' }}
+      />
     </Stack.Navigator>
   );
 }
