@@ -3,6 +3,7 @@ import { fontFamilies, typography } from '../../theme/typography';
 import { useColors } from '../../theme/use-colors';
 import { AccountPickerScreen } from '../screens/connect/AccountPickerScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
+import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -29,6 +30,7 @@ export function RootStack() {
         component={AccountPickerScreen}
         options={{ title: 'Choose an account' }}
       />
+      <Stack.Screen name="Glossary" component={GlossaryScreen} />
     </Stack.Navigator>
   );
 }

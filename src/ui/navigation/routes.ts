@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GlossaryTopic } from '../screens/glossary/glossary-topics';
 
 export type TabParams = {
   Home: undefined;
@@ -32,7 +33,8 @@ export type RootParams = {
   Widgets: undefined;
   Backup: undefined;
   Privacy: undefined;
-  Glossary: undefined;
+  /** Without a `topic`, it shows every term. */
+  Glossary: { topic: GlossaryTopic } | undefined;
 };
 
 export type ScreenProps<Name extends keyof RootParams> = NativeStackScreenProps<RootParams, Name>;

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { spacing } from '../../../theme/layout';
+import { RowFrame } from '../../components/RowFrame';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { DEFINITIONS_BY_TOPIC } from './glossary-entries';
+import { TITLE_BY_TOPIC, type GlossaryTopic } from './glossary-topics';
+
+export function GlossarySection({ topic }: { topic: GlossaryTopic }) {
+  return (
+    <View>
+      <SectionHeader title={TITLE_BY_TOPIC[topic]} />
+      {Object.entries(DEFINITIONS_BY_TOPIC[topic]).map(([term, definition]) => (
+        <RowFrame key={term} spokenLabel={`${term}. ${definition}`}>
+          <Stack gap={spacing.xs}>
+            <Text weight="medium">{term}</Text>
+            <Text variant="small" tone="muted">
+              {definition}
+            </Text>
+          </Stack>
+        </RowFrame>
+      ))}
+    </View>
+  );
+}
