@@ -1,4 +1,4 @@
-import type { DecimalString } from './decimal';
+import type { Decimal, DecimalString } from './decimal';
 
 /** Margin levels in percent, with `0 < closeOutPercent < marginCallPercent`. */
 export interface Thresholds {
@@ -20,3 +20,7 @@ export const DEFAULT_SETTINGS: Settings = {
   isAlertEnabled: { marginCall: false, nearCloseOut: false, marginRateChange: false },
   nearCloseOutPercent: '5',
 };
+
+export function isValidNearCloseOutPercent(percent: Decimal): boolean {
+  return percent.isGreaterThan(0) && percent.isLessThanOrEqualTo(100);
+}

@@ -9,7 +9,7 @@ import { isSupportedCurrency } from '../money';
 import type { Plan } from '../plan/plan';
 import { ASSET_CLASSES, type MoveTarget, type SavedScenario } from '../risk/scenario';
 import { validateThresholds } from '../risk/thresholds';
-import type { Settings, Thresholds } from '../settings';
+import { isValidNearCloseOutPercent, type Settings, type Thresholds } from '../settings';
 
 export const BACKUP_FORMAT = 'trading-position-tracker-backup';
 export const BACKUP_VERSION = 1;
@@ -119,7 +119,7 @@ const SettingsSchema: v.GenericSchema<Settings> = v.object({
   }),
   nearCloseOutPercent: v.pipe(
     PositiveDecimalSchema,
-    v.check((percent) => new Decimal(percent).isLessThanOrEqualTo(100)),
+    v.check((percent) => isValidNearCloseOutPercent(new Decimal(percent))),
   ),
 });
 
