@@ -1,5 +1,5 @@
 import { greaterThan, isPositive } from 'dinero.js';
-import { applyPercent, type Decimal } from '../decimal';
+import { applyPercent, Decimal } from '../decimal';
 import { convertMoneyToDecimal, createMoney, type Money } from '../money';
 import type { PositionValuation } from '../valuation/position-valuation';
 import { getCoverBase, getCoverCap } from './cover-valuation';
@@ -24,6 +24,11 @@ export function findRatioError({ field, value }: CoverRatio): CoverRatioError | 
   if (field === 'leverage') return value.isLessThan(1) ? { kind: 'leverageBelow1' } : null;
   if (value.isLessThanOrEqualTo(0)) return { kind: 'notPositive' };
   return value.isGreaterThan(100) ? { kind: 'percentAbove100' } : null;
+}
+
+/** Returns `ratio` as a cover percentage or as leverage: 25% is 4×. */
+export function convertCoverRatio(ratio: CoverRatio, field: CoverRatio['field']): Decimal {
+  return ratio.field === field ? ratio.value : new Decimal(100).dividedBy(ratio.value);
 }
 
 export function applyCoverRatio(notional: Money, { field, value }: CoverRatio): Decimal {
