@@ -37,3 +37,13 @@ export function formatSyncTime(timestamp: Timestamp, now: Timestamp): string {
   if (ageDays > 0 && ageDays < DAYS_PER_WEEK) return formatWeekdayTime(timestamp);
   return `${formatDate(timestamp, now)} ${formatTime(timestamp)}`;
 }
+
+/** "8 Jan", for an axis whose year is evident. */
+export function formatDayAndMonth(timestamp: Timestamp): string {
+  return format(timestamp, 'd MMM');
+}
+
+/** "Fri 8 Jan" */
+export function formatWeekdayDate(timestamp: Timestamp): string {
+  return format(timestamp, 'EEE d MMM');
+}
