@@ -24,7 +24,7 @@ describe.each(fs.readdirSync(CASE_DIRECTORY))('%s', (fileName) => {
   });
 
   test('gives the expected figures', () => {
-    expect(result).toMatchObject(allowRounding(expected));
+    expect(result).toEqual({ ...allowRounding(expected), syncRequestCount: expect.any(Number) });
   });
 
   test('needs 3 requests for a routine sync', () => {

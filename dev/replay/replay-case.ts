@@ -30,8 +30,9 @@ async function syncAndGetSummary(app: AppStore) {
 
 /** Serves the case from the stand-in, and runs the app's own sign-in, sync and summary on it. */
 export async function replayCase({ accounts, currentTime, covers, stressMovePercent }: ReplayCase) {
-  const account = accounts[0]?.account;
-  if (!account) throw new Error('accounts must have at least one entry');
+  const [firstAccount] = accounts;
+  if (!firstAccount) throw new Error('accounts must have at least one entry');
+  const { account, transactions } = firstAccount;
   const clock = createManualClock(Date.parse(currentTime));
   const standIn = await startIgStandIn({ fixture: { accounts }, getTime: () => clock.getTime() });
   try {
@@ -59,7 +60,7 @@ export async function replayCase({ accounts, currentTime, covers, stressMovePerc
     standIn.controls.clearRequests();
     const summary = await syncAndGetSummary(app);
     return {
-      ...serializeSummary(summary, stressMovePercent),
+      ...serializeSummary(summary, { stressMovePercent, hasTransactions: transactions.length > 0 }),
       syncRequestCount: standIn.controls.getRequests().length,
     };
   } finally {

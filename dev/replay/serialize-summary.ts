@@ -57,7 +57,10 @@ function serializeAccount({ valuation, funds, risk }: AccountSummary) {
   };
 }
 
-function serializePosition({ valuation, cover, risk, cost }: PositionSummary) {
+function serializePosition(
+  { valuation, cover, risk, cost }: PositionSummary,
+  hasTransactions: boolean,
+) {
   const { stop, limit } = valuation;
   return {
     notional: serializeFigure(valuation.notional),
@@ -68,7 +71,9 @@ function serializePosition({ valuation, cover, risk, cost }: PositionSummary) {
     ...(limit && { limitProfitLoss: serializeFigure(limit.profitLoss) }),
     marginCallPoints: serializePoints(risk.marginCall),
     closeOutPoints: serializePoints(risk.closeOut),
-    dailyCost: serializeDailyCost(cost, valuation.terms.accountCurrency),
+    ...(hasTransactions && {
+      dailyCost: serializeDailyCost(cost, valuation.terms.accountCurrency),
+    }),
   };
 }
 
@@ -89,11 +94,16 @@ function serializeStress({ risk: { model, thresholds } }: AccountSummary, movePe
 }
 
 /** Returns the figures in the shape of a case's `expected`. */
-export function serializeSummary(summary: AccountSummary, stressMovePercent: number | undefined) {
+export function serializeSummary(
+  summary: AccountSummary,
+  { stressMovePercent, hasTransactions }: { stressMovePercent?: number; hasTransactions: boolean },
+) {
   const { positions, valuation } = summary;
   return {
     account: serializeAccount(summary),
-    positions: Object.fromEntries(positions.map((p) => [p.dealId, serializePosition(p)])),
+    positions: Object.fromEntries(
+      positions.map((p) => [p.dealId, serializePosition(p, hasTransactions)]),
+    ),
     orders: Object.fromEntries(valuation.orders.map((o) => [o.order.dealId, serializeOrder(o)])),
     ...(stressMovePercent !== undefined && { stress: serializeStress(summary, stressMovePercent) }),
   };
