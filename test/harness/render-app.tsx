@@ -34,7 +34,8 @@ export async function renderConnectedApp(options) {
 }
 
 export async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export async function openTab(name) {

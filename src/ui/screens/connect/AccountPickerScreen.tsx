@@ -25,6 +25,7 @@ export function AccountPickerScreen({ navigation }: ScreenProps<'AccountPicker'>
             key={accountId}
             label={name}
             detail={`${environmentLabel}${LABEL_BY_TYPE[type]} · ${currency} · ${accountId}`}
+            actionLabel={accountId === connection.selectedAccountId ? 'Selected' : 'Open'}
             isSelected={accountId === connection.selectedAccountId}
             onPress={() =>
               save(
