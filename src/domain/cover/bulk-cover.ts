@@ -24,6 +24,8 @@ interface AccountCovers {
   positions: readonly PositionCover[];
 }
 
+export type CoverScope = 'all' | 'uncovered';
+
 export interface ProposedCover {
   valuation: PositionValuation;
   before: CoverValuation | null;
@@ -32,12 +34,10 @@ export interface ProposedCover {
 
 export interface BulkCoverProposal {
   changes: (ProposedCover & { isRaisedToMargin: boolean })[];
-  /** Positions in scope that have no notional for a ratio to apply to, such as options. */
-  skipped: PositionValuation[];
   fundsAfter: FreeFunds;
 }
 
-export interface CoverReduction {
+interface CoverReduction {
   /** The share that is taken off every cover. */
   reductionPercent: number;
   changes: ProposedCover[];
@@ -53,35 +53,44 @@ function proposeCover({ valuation, cover }: PositionCover, amount: Money): Propo
   };
 }
 
+export function selectPositionsInScope(
+  positions: readonly PositionCover[],
+  scope: CoverScope,
+): readonly PositionCover[] {
+  return scope === 'all' ? positions : positions.filter(({ cover }) => cover === null);
+}
+
+/** Returns the scope that overwrites nothing, unless every position already has cover. */
+export function getDefaultScope(positions: readonly PositionCover[]): CoverScope {
+  return selectPositionsInScope(positions, 'uncovered').length > 0 ? 'uncovered' : 'all';
+}
+
+/** Splits the positions in `scope`. Those skipped, such as options, have no base for a ratio. */
+export function partitionPositions(positions: readonly PositionCover[], scope: CoverScope) {
+  const eligible: (PositionCover & { base: Money })[] = [];
+  const skipped: PositionValuation[] = [];
+  for (const { valuation, cover } of selectPositionsInScope(positions, scope)) {
+    const base = getCoverBase(valuation);
+    if (base) eligible.push({ valuation, cover, base });
+    else skipped.push(valuation);
+  }
+  return { eligible, skipped };
+}
+
 /** Applies one valid `ratio` to many positions. No cover is set below the position's margin. */
 export function proposeBulkCover(
   account: AccountCovers,
   ratio: CoverRatio,
-  scope: 'all' | 'uncovered',
+  scope: CoverScope,
 ): BulkCoverProposal {
-  const changes: BulkCoverProposal['changes'] = [];
-  const skipped: PositionValuation[] = [];
-  for (const position of account.positions) {
-    if (scope === 'uncovered' && position.cover) continue;
-    const { valuation } = position;
-    const base = getCoverBase(valuation);
-    if (!base) {
-      skipped.push(valuation);
-      continue;
-    }
+  const changes = partitionPositions(account.positions, scope).eligible.map((position) => {
+    const { valuation, base } = position;
     const amount = createMoney(applyCoverRatio(base, ratio), valuation.terms.accountCurrency);
     const floor = valuation.margin.isKnown ? minimum([valuation.margin.value, base]) : amount;
     const isRaisedToMargin = lessThan(amount, floor);
-    changes.push({
-      ...proposeCover(position, isRaisedToMargin ? floor : amount),
-      isRaisedToMargin,
-    });
-  }
-  return {
-    changes,
-    skipped,
-    fundsAfter: previewFreeFunds(account.valuation, account.funds, changes),
-  };
+    return { ...proposeCover(position, isRaisedToMargin ? floor : amount), isRaisedToMargin };
+  });
+  return { changes, fundsAfter: previewFreeFunds(account.valuation, account.funds, changes) };
 }
 
 const REDUCTION_STEP_COUNT = 1000;

@@ -2,9 +2,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fontFamilies, typography } from '../../theme/typography';
 import { useColors } from '../../theme/use-colors';
 import { AccountPickerScreen } from '../screens/connect/AccountPickerScreen';
+import { ReduceCoversScreen } from '../screens/bulk-cover/ReduceCoversScreen';
+import { SetAllCoverScreen } from '../screens/bulk-cover/SetAllCoverScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { ExplainButton } from '../shared/ExplainButton';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -29,6 +32,16 @@ export function RootStack() {
         name="AccountPicker"
         component={AccountPickerScreen}
         options={{ title: 'Choose an account' }}
+      />
+      <Stack.Screen
+        name="SetAllCover"
+        component={SetAllCoverScreen}
+        options={{ title: 'Set all cover', headerRight: () => <ExplainButton topic="cover" /> }}
+      />
+      <Stack.Screen
+        name="ReduceCovers"
+        component={ReduceCoversScreen}
+        options={{ title: 'Reduce cover', headerRight: () => <ExplainButton topic="funds" /> }}
       />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
     </Stack.Navigator>

@@ -50,11 +50,20 @@ const PositionRowView = memo(function PositionRowView(content: PositionRowConten
   );
 });
 
+interface PositionRowProps {
+  position: PositionSummary;
+  isExposureShown?: boolean;
+}
+
 /** Opens the position. Its views render again only when its visible content changes. */
-export function PositionRow({ position }: { position: PositionSummary }) {
+export function PositionRow({ position, isExposureShown = false }: PositionRowProps) {
   const accountType = useAppState((state) => state.summary?.valuation.account.type);
   const nearCloseOutPercent = useAppState((state) => state.data.settings.nearCloseOutPercent);
   if (accountType === undefined) return null;
-  const content = createPositionRowContent(position, accountType, Number(nearCloseOutPercent));
+  const content = createPositionRowContent(position, {
+    accountType,
+    nearCloseOutPercent: Number(nearCloseOutPercent),
+    isExposureShown,
+  });
   return <PositionRowView {...content} />;
 }

@@ -1,7 +1,7 @@
 import { isNegative, isPositive } from 'dinero.js';
 import type { AccountType } from '../../domain/account';
 import type { PositionSummary } from '../../domain/account-summary';
-import { formatSignedMoney } from '../../format/money';
+import { formatShortMoney, formatSignedMoney } from '../../format/money';
 import { formatCoverSummary, formatPositionDeal } from '../../format/position-text';
 import { formatUnknownReason } from '../../format/sources';
 import type { Money } from '../../domain/money';
@@ -26,10 +26,20 @@ export function getProfitLossTone(profitLoss: Money): Tone {
   return isPositive(profitLoss) ? 'gain' : 'text';
 }
 
-function formatNote({ valuation: { profitLoss }, risk }: PositionSummary): string {
+interface PositionRowOptions {
+  accountType: AccountType;
+  nearCloseOutPercent: number;
+  isExposureShown: boolean;
+}
+
+function formatNote({ valuation, risk }: PositionSummary, isExposureShown: boolean): string {
+  const { profitLoss, notional, terms } = valuation;
+  const exposureLabel = terms.isLinear ? 'Exposure' : 'Premium';
   const distanceReason = risk.closeOut.kind === 'unknown' ? risk.closeOut.reason : null;
   const hasOwnReason = !profitLoss.isKnown && profitLoss.reason !== distanceReason;
   const notes = [
+    isExposureShown &&
+      `${exposureLabel} ${notional.isKnown ? formatShortMoney(notional.value) : 'unknown'}`,
     hasOwnReason && formatUnknownReason(profitLoss.reason),
     risk.isEstimate && 'Distance is an estimate',
     risk.isHedged && 'Hedged',
@@ -39,8 +49,7 @@ function formatNote({ valuation: { profitLoss }, risk }: PositionSummary): strin
 
 export function createPositionRowContent(
   position: PositionSummary,
-  accountType: AccountType,
-  nearCloseOutPercent: number,
+  { accountType, nearCloseOutPercent, isExposureShown }: PositionRowOptions,
 ): PositionRowContent {
   const { dealId, valuation, cover, risk } = position;
   const { profitLoss } = valuation;
@@ -51,7 +60,7 @@ export function createPositionRowContent(
     profitLoss: profitLoss.isKnown ? formatSignedMoney(profitLoss.value) : 'P/L unknown',
     profitLossTone: profitLoss.isKnown ? getProfitLossTone(profitLoss.value) : 'muted',
     cover: cover && formatCoverSummary(cover),
-    note: formatNote(position),
+    note: formatNote(position, isExposureShown),
     ...describeRowDistance(risk, nearCloseOutPercent),
   };
 }

@@ -1,6 +1,7 @@
 import { ROW_SCALE_PERCENT } from '../../domain/distance-scale';
 import { getDistancePercent, type Distance } from '../../domain/risk/distance';
 import type { PositionRisk } from '../../domain/risk/position-risk';
+import { formatDistancePercent } from '../../format/distance-text';
 import { formatDistance } from '../../format/ratios';
 import { formatUnknownReason } from '../../format/sources';
 
@@ -27,8 +28,10 @@ function calculateBarFraction(distance: Distance): number {
 
 function describeCloseOut(risk: PositionRisk, nearCloseOutPercent: number): CloseOutText {
   const { closeOut } = risk;
-  const prefix = risk.isEstimate ? '≈' : '';
-  const distant = { badgeLabel: `${prefix}100%+`, badgeStatus: 'muted' } as const;
+  const distant = {
+    badgeLabel: formatDistancePercent(Infinity, risk.isEstimate),
+    badgeStatus: 'muted',
+  } as const;
   switch (closeOut.kind) {
     case 'unknown': {
       const sentence = formatUnknownReason(closeOut.reason);
@@ -46,7 +49,7 @@ function describeCloseOut(risk: PositionRisk, nearCloseOutPercent: number): Clos
       }
       const distance = formatDistance(closeOut.percent);
       return {
-        badgeLabel: `${prefix}${distance} away`,
+        badgeLabel: `${formatDistancePercent(closeOut.percent, risk.isEstimate)} away`,
         badgeStatus: closeOut.percent < nearCloseOutPercent ? 'danger' : 'neutral',
         sentence: `Close-out after a ${distance} ${closeOut.direction} in this market alone`,
       };

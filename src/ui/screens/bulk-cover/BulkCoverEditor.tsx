@@ -1,0 +1,96 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import type { AccountSummary } from '../../../domain/account-summary';
+import {
+  getDefaultScope,
+  partitionPositions,
+  proposeBulkCover,
+} from '../../../domain/cover/bulk-cover';
+import { formatCount } from '../../../format/text';
+import { spacing } from '../../../theme/layout';
+import { FieldGroup } from '../../components/FieldGroup';
+import { ListScreen } from '../../components/ListScreen';
+import { NumberField } from '../../components/NumberField';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Stack } from '../../components/Stack';
+import { useApp } from '../../hooks/use-app';
+import { useDiscardGuard } from '../../hooks/use-discard-guard';
+import { DiscardConfirmation } from '../../shared/DiscardConfirmation';
+import { FiguresNotice } from '../../shared/FiguresNotice';
+import { SaveButton } from '../../shared/SaveButton';
+import { useCoverRatioFields } from '../../shared/use-cover-ratio-fields';
+import { BulkCoverNotes } from './BulkCoverNotes';
+import { COVER_CHANGE_LIST_PROPS, type CoverChangeItem } from './CoverChangeRow';
+import { FundsChange } from './FundsChange';
+import { ScopeControl } from './ScopeControl';
+import { useSaveCovers } from './use-save-covers';
+
+const PRESETS = [10, 20, 25, 50, 100].map((value) => ({ value, label: `${value}%` }));
+
+export function BulkCoverEditor({ summary }: { summary: AccountSummary }) {
+  const { isExample } = useApp();
+  const [scope, setScope] = useState(() => getDefaultScope(summary.positions));
+  const fields = useCoverRatioFields();
+  const { ratio } = fields;
+  const isPreset = PRESETS.some(({ value }) => value === fields.coverPercent);
+  const guard = useDiscardGuard(ratio !== null && !isPreset && !isExample);
+  const { saveChanges, isSaving } = useSaveCovers(guard.closeEditor);
+
+  const { eligible, skipped, currentItems } = useMemo(() => {
+    const groups = partitionPositions(summary.positions, scope);
+    const items = groups.eligible.map(({ valuation, cover }) => ({ valuation, before: cover }));
+    return { ...groups, currentItems: items };
+  }, [summary, scope]);
+  const previewRatio = useDeferredValue(ratio);
+  const proposal = useMemo(
+    () => previewRatio && proposeBulkCover(summary, previewRatio, scope),
+    [summary, previewRatio, scope],
+  );
+  const countText = formatCount(eligible.length, 'position');
+
+  function saveRatio() {
+    if (!ratio) return;
+    // `proposal` can lag behind the typed text, so the saved covers are calculated from `ratio`.
+    saveChanges(proposeBulkCover(summary, ratio, scope).changes, `Cover set on ${countText}`);
+  }
+
+  return (
+    <ListScreen<CoverChangeItem>
+      {...COVER_CHANGE_LIST_PROPS}
+      data={proposal?.changes ?? currentItems}
+      header={
+        <Stack gap={spacing.md}>
+          <FiguresNotice />
+          <Stack>
+            <ScopeControl positions={summary.positions} scope={scope} onChange={setScope} />
+            <FieldGroup error={fields.error}>
+              <NumberField {...fields.coverPercentProps} />
+              <NumberField {...fields.leverageProps} />
+            </FieldGroup>
+            <SegmentedControl
+              label="Cover presets"
+              options={PRESETS}
+              value={fields.coverPercent}
+              onChange={fields.setCoverPercent}
+            />
+          </Stack>
+          <FundsChange before={summary.funds} after={proposal?.fundsAfter ?? summary.funds} />
+          <BulkCoverNotes proposal={proposal} skipped={skipped} />
+          {eligible.length > 0 && <SectionHeader title={proposal ? 'New cover' : 'Cover now'} />}
+        </Stack>
+      }
+      footer={
+        guard.isConfirming ? (
+          <DiscardConfirmation guard={guard} />
+        ) : (
+          <SaveButton
+            label={eligible.length > 0 ? `Set cover on ${countText}` : 'No positions to set'}
+            isDisabled={ratio === null || eligible.length === 0}
+            isBusy={isSaving}
+            onPress={saveRatio}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { isNegative } from 'dinero.js';
+import type { AccountSummary } from '../../../domain/account-summary';
+import { formatShortMoney, formatSignedMoney, formatTrimmedMoney } from '../../../format/money';
+import { formatCount } from '../../../format/text';
+import { spacing } from '../../../theme/layout';
+import { Banner } from '../../components/Banner';
+import { Chip } from '../../components/Chip';
+import { Stack } from '../../components/Stack';
+import { Stat, StatGroup } from '../../components/Stat';
+import { TabHeader } from '../../components/TabHeader';
+import { Text } from '../../components/Text';
+import { FiguresNotice } from '../../shared/FiguresNotice';
+import { getProfitLossTone } from '../../shared/position-row-content';
+
+const BANNER_BY_STATE = {
+  marginCall: { status: 'warning', title: 'On margin call' },
+  closeOut: { status: 'danger', title: 'At close-out' },
+} as const;
+
+function Totals({ summary: { exposure, funds, valuation } }: { summary: AccountSummary }) {
+  const { profitLoss } = valuation;
+  return (
+    <Stack gap={spacing.xs}>
+      <StatGroup>
+        <Stat
+          label={exposure.isComplete ? 'Exposure' : 'Known exposure'}
+          value={formatShortMoney(exposure.amount)}
+        />
+        <Stat label="Set aside" value={formatTrimmedMoney(funds.totalCover)} />
+        <Stat
+          label={isNegative(profitLoss) ? 'Running loss' : 'Running profit'}
+          value={formatSignedMoney(profitLoss)}
+          tone={getProfitLossTone(profitLoss)}
+        />
+      </StatGroup>
+      {!exposure.isComplete && (
+        <Text variant="caption" tone="muted">
+          Your real exposure is higher: not every position could be valued.
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function PositionsHeader({ summary }: { summary: AccountSummary }) {
+  const navigation = useNavigation();
+  const { state } = summary.risk;
+  const { unreadablePositionCount } = summary.valuation;
+  return (
+    <Stack gap={spacing.md}>
+      <TabHeader
+        title="Positions"
+        action={<Chip label="Set all cover" onPress={() => navigation.navigate('SetAllCover')} />}
+      />
+      <FiguresNotice />
+      {state !== 'fine' && (
+        <Banner {...BANNER_BY_STATE[state]} message="IG could close any of these positions." />
+      )}
+      {unreadablePositionCount > 0 && (
+        <Banner
+          status="warning"
+          title={`${formatCount(unreadablePositionCount, 'position')} couldn’t be read`}
+          message="This list may be incomplete or out of date. Your cover is kept."
+        />
+      )}
+      <Totals summary={summary} />
+    </Stack>
+  );
+}
