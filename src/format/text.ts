@@ -21,3 +21,8 @@ export function formatNameList(names: readonly string[], maxItemCount = 3): stri
   if (items.length < 2) return items.join('');
   return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** "All 1,200", or "See all" for one item: the link from a shortened list to the whole of it. */
+export function formatAllLabel(count: number): string {
+  return count === 1 ? 'See all' : `All ${formatNumber(count, { maxDecimals: 0 })}`;
+}

@@ -81,8 +81,8 @@ export function calculateFreeFunds(
 
 /** The cover of one position before and after an edit. Null is no cover. */
 export interface CoverChange {
-  before: CoverValuation | null;
-  after: CoverValuation | null;
+  before: CoverAmounts | null;
+  after: CoverAmounts | null;
 }
 
 /** Returns the free funds after `changes`, in time that is proportional to their count. */

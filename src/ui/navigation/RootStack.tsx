@@ -4,6 +4,14 @@ import { useColors } from '../../theme/use-colors';
 import { AccountPickerScreen } from '../screens/connect/AccountPickerScreen';
 import { ReduceCoversScreen } from '../screens/bulk-cover/ReduceCoversScreen';
 import { SetAllCoverScreen } from '../screens/bulk-cover/SetAllCoverScreen';
+import { CheckPositionsScreen } from '../screens/checks/CheckPositionsScreen';
+import { ChecksScreen } from '../screens/checks/ChecksScreen';
+import { MarginComparisonScreen } from '../screens/checks/MarginComparisonScreen';
+import { PartialCloseScreen } from '../screens/checks/PartialCloseScreen';
+import { PlanMismatchScreen } from '../screens/checks/PlanMismatchScreen';
+import { RollScreen } from '../screens/checks/RollScreen';
+import { UnreadableRowsScreen } from '../screens/checks/UnreadableRowsScreen';
+import { OrdersScreen } from '../screens/home/OrdersScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
@@ -44,6 +52,46 @@ export function RootStack() {
         options={{ title: 'Reduce cover', headerRight: () => <ExplainButton topic="funds" /> }}
       />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
+      <Stack.Screen
+        name="Orders"
+        component={OrdersScreen}
+        options={{ title: 'Waiting to open', headerRight: () => <ExplainButton topic="exits" /> }}
+      />
+      <Stack.Screen
+        name="Checks"
+        component={ChecksScreen}
+        options={{ title: 'Checks against IG' }}
+      />
+      <Stack.Screen
+        name="CheckPositions"
+        component={CheckPositionsScreen}
+        options={{ title: '' }}
+      />
+      <Stack.Screen
+        name="PartialClose"
+        component={PartialCloseScreen}
+        options={{ title: 'Partly closed', headerRight: () => <ExplainButton topic="cover" /> }}
+      />
+      <Stack.Screen
+        name="Roll"
+        component={RollScreen}
+        options={{ title: 'Did it roll over?', headerRight: () => <ExplainButton topic="cover" /> }}
+      />
+      <Stack.Screen
+        name="PlanMismatch"
+        component={PlanMismatchScreen}
+        options={{ title: 'A different size', headerRight: () => <ExplainButton topic="plans" /> }}
+      />
+      <Stack.Screen
+        name="UnreadableRows"
+        component={UnreadableRowsScreen}
+        options={{ title: '' }}
+      />
+      <Stack.Screen
+        name="MarginComparison"
+        component={MarginComparisonScreen}
+        options={{ title: '', headerRight: () => <ExplainButton topic="margin" /> }}
+      />
     </Stack.Navigator>
   );
 }

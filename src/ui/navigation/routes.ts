@@ -21,6 +21,16 @@ export type RootParams = {
   SetAllCover: undefined;
   ReduceCovers: undefined;
 
+  Orders: undefined;
+  Checks: undefined;
+  CheckPositions: { kind: 'coverExhausted' | 'coverMissing' | 'priceMissing' };
+  PartialClose: { dealId: string };
+  /** `dealId` is that of the closed position. */
+  Roll: { dealId: string };
+  PlanMismatch: { planId: string };
+  UnreadableRows: undefined;
+  MarginComparison: undefined;
+
   /** `dealId` selects that position's market. */
   StressTest: { dealId: string } | undefined;
   Thresholds: undefined;

@@ -1,20 +1,57 @@
+import type { AccountSummary } from '../../../domain/account-summary';
+import { spacing } from '../../../theme/layout';
 import { Screen } from '../../components/Screen';
+import { Stack } from '../../components/Stack';
 import { useAppState } from '../../hooks/use-app';
+import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { NoFigures } from '../../shared/NoFigures';
 import { ProblemBanner } from '../../shared/ProblemBanner';
+import { ChecksSection } from './ChecksSection';
+import { ClosestPositions } from './ClosestPositions';
+import { CoverOffer } from './CoverOffer';
+import { DistanceSection } from './DistanceSection';
+import { FundsSection } from './FundsSection';
 import { HomeHeader } from './HomeHeader';
+import { MarginCallBanner } from './MarginCallBanner';
+import { MarginRows } from './MarginRows';
+import { NoPositions } from './NoPositions';
+import { NoticeBanners } from './NoticeBanners';
+import { OrdersSection } from './OrdersSection';
+
+function HomeFigures({ summary }: { summary: AccountSummary }) {
+  const { positions, orders, unreadablePositionCount, account } = summary.valuation;
+  const hasDeals = positions.length + orders.length + unreadablePositionCount > 0;
+  return (
+    <>
+      <MarginCallBanner summary={summary} />
+      <ProblemBanner />
+      <NoticeBanners currency={account.currency} />
+      <FundsSection summary={summary} />
+      <CoverOffer summary={summary} />
+      <Stack gap={spacing.lg}>
+        {hasDeals ? <DistanceSection risk={summary.risk} /> : <NoPositions />}
+        <MarginRows summary={summary} />
+      </Stack>
+      <ClosestPositions summary={summary} />
+      <OrdersSection summary={summary} />
+      <ChecksSection summary={summary} />
+    </>
+  );
+}
 
 export function HomeScreen() {
-  const hasSummary = useAppState((state) => state.summary !== null);
+  const summary = useAppState((state) => state.summary);
+  const onRefresh = usePullToRefresh();
   return (
-    <Screen kind="tab">
+    <Screen kind="tab" gap={spacing.lg} onRefresh={onRefresh}>
       <HomeHeader />
-      {hasSummary ? (
-        <ProblemBanner />
+      {summary ? (
+        <HomeFigures summary={summary} />
       ) : (
         <NoFigures
           connectTitle="See what’s really free to trade"
           connectMessage="Connect your IG account. The app only reads it."
+          hasHero
         />
       )}
     </Screen>

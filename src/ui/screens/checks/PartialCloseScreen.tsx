@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { previewCoverFix } from '../../../domain/check-fixes';
+import { formatSize } from '../../../format/deals';
+import { formatTrimmedMoney } from '../../../format/money';
+import { formatCoverPercent } from '../../../format/ratios';
+import { saveCovers } from '../../../state/covers';
+import { Card } from '../../components/Card';
+import { ChangeRow } from '../../components/ChangeRow';
+import { Screen } from '../../components/Screen';
+import { useShowToast } from '../../components/ToastProvider';
+import { useApp, useAppState } from '../../hooks/use-app';
+import { useSave } from '../../hooks/use-save';
+import type { ScreenProps } from '../../navigation/routes';
+import { SaveButton } from '../../shared/SaveButton';
+import { CheckIntro } from './CheckIntro';
+import { ChoiceGroup } from './ChoiceGroup';
+import { FundsChangeRows } from './FundsChangeRows';
+import { ResolvedCheck } from './ResolvedCheck';
+
+export function PartialCloseScreen({ route, navigation }: ScreenProps<'PartialClose'>) {
+  const { dealId } = route.params;
+  const app = useApp();
+  const summary = useAppState((state) => state.summary);
+  const { save, isSaving } = useSave();
+  const showToast = useShowToast();
+  const [shouldKeepPercent, setShouldKeepPercent] = useState(true);
+  const check = summary?.checks
+    .filter((candidate) => candidate.kind === 'partialClose')
+    .find(({ position }) => position.position.dealId === dealId);
+  const position = summary?.positionByDealId.get(dealId);
+  if (!summary || !check || !position?.cover) return <ResolvedCheck />;
+
+  const { cover } = position;
+  const { position: deal, terms } = position.valuation;
+  const { previousSize, proportionalAmount } = check.partialClose;
+  const formatDealSize = (size: string) =>
+    formatSize({ ...deal, size }, summary.valuation.account.type, terms.details);
+  const amount = shouldKeepPercent ? proportionalAmount : cover.amount;
+  const preview = previewCoverFix(summary, position, amount);
+
+  const saveChoice = () =>
+    save(
+      () => saveCovers(app, [{ dealId, amount }]),
+      () => {
+        showToast({ message: `${formatTrimmedMoney(amount)} is behind ${deal.instrument.name}` });
+        navigation.goBack();
+      },
+    );
+
+  return (
+    <Screen footer={<SaveButton label="Save cover" isBusy={isSaving} onPress={saveChoice} />}>
+      <CheckIntro
+        title={deal.instrument.name}
+        message={`It went from ${formatDealSize(previousSize)} to ${formatDealSize(deal.size)}. How much should stay behind it?`}
+      />
+      <ChoiceGroup label="Cover to keep">
+        <Card
+          label="Keep the same cover %"
+          detail="Cover shrinks with the position"
+          value={formatTrimmedMoney(proportionalAmount)}
+          isSelected={shouldKeepPercent}
+          onPress={() => setShouldKeepPercent(true)}
+        />
+        <Card
+          label="Keep the amount"
+          detail="Nothing is released"
+          value={formatTrimmedMoney(cover.amount)}
+          isSelected={!shouldKeepPercent}
+          onPress={() => setShouldKeepPercent(false)}
+        />
+      </ChoiceGroup>
+      <View>
+        {cover.ratios && preview.cover.ratios && (
+          <ChangeRow
+            label="Cover"
+            before={formatCoverPercent(cover.ratios.coverPercent)}
+            after={formatCoverPercent(preview.cover.ratios.coverPercent)}
+          />
+        )}
+        <FundsChangeRows before={summary.funds} after={preview.funds} />
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { isNegative, isPositive } from 'dinero.js';
+import { StyleSheet, View } from 'react-native';
+import type { AccountSummary } from '../../../domain/account-summary';
+import { splitEquity } from '../../../domain/cover/equity-split';
+import type { FreeFunds } from '../../../domain/cover/free-funds';
+import { negateMoney } from '../../../domain/money';
+import { formatMoney, formatMoneyParts, formatSignedMoney } from '../../../format/money';
+import { spacing } from '../../../theme/layout';
+import { HeroFigure } from '../../components/HeroFigure';
+import { LegendRow } from '../../components/LegendRow';
+import { Stack } from '../../components/Stack';
+import { StackedBar } from '../../components/StackedBar';
+import { ExplainButton } from '../../shared/ExplainButton';
+import { getProfitLossTone } from '../../shared/position-row-content';
+
+const PHRASE_BY_CAUSE = { cover: 'short: too much is set aside', marginCall: 'short of margin' };
+
+function FundsBar({ funds }: { funds: FreeFunds }) {
+  const { cover, margin, free, shortfall } = splitEquity(funds);
+  const remainder = funds.shortfall
+    ? `${formatMoney(funds.shortfall.amount)} short`
+    : `${formatMoney(funds.freeFunds)} free`;
+  return (
+    <StackedBar
+      segments={[
+        { value: cover, color: 'cover' },
+        { value: margin, color: 'neutral' },
+        { value: free, color: 'accent' },
+        { value: shortfall, color: 'loss' },
+      ]}
+      spokenSummary={`Your equity: ${formatMoney(funds.totalCover)} set aside, ${formatMoney(funds.uncoveredMargin)} other margin, ${remainder}`}
+    />
+  );
+}
+
+export function FundsSection({ summary: { funds, valuation } }: { summary: AccountSummary }) {
+  const { shortfall } = funds;
+  const { profitLoss } = valuation;
+  return (
+    <Stack gap={spacing.md}>
+      <HeroFigure
+        label="Free to trade"
+        {...formatMoneyParts(funds.freeFunds)}
+        tone={isPositive(funds.freeFunds) ? 'accent' : 'text'}
+        caption={
+          shortfall
+            ? `${formatMoney(shortfall.amount)} ${PHRASE_BY_CAUSE[shortfall.cause]}`
+            : undefined
+        }
+        captionTone="loss"
+      />
+      <View style={styles.explanation}>
+        <ExplainButton topic="funds" isAtRightEdge />
+      </View>
+      <FundsBar funds={funds} />
+      <View>
+        <LegendRow label="Balance at IG" value={formatMoney(valuation.balance)} />
+        <LegendRow
+          label={isNegative(profitLoss) ? 'Running loss' : 'Running profit'}
+          value={formatSignedMoney(profitLoss)}
+          valueTone={getProfitLossTone(profitLoss)}
+        />
+        <LegendRow
+          label="Set aside"
+          color="cover"
+          value={formatMoney(negateMoney(funds.totalCover))}
+        />
+        <LegendRow
+          label="Margin not covered"
+          color="neutral"
+          value={formatMoney(negateMoney(funds.uncoveredMargin))}
+        />
+      </View>
+    </Stack>
+  );
+}
+
+// Centres the button's touch target on the label of the hero figure.
+const styles = StyleSheet.create({ explanation: { position: 'absolute', top: -11, right: 0 } });
