@@ -14,7 +14,10 @@ import { UnreadableRowsScreen } from '../screens/checks/UnreadableRowsScreen';
 import { OrdersScreen } from '../screens/home/OrdersScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
+import { BackupScreen } from '../screens/backup/BackupScreen';
+import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { WidgetsScreen } from '../screens/widgets/WidgetsScreen';
 import { ExplainButton } from '../shared/ExplainButton';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -92,6 +95,13 @@ export function RootStack() {
         component={MarginComparisonScreen}
         options={{ title: '', headerRight: () => <ExplainButton topic="margin" /> }}
       />
+      <Stack.Screen name="Widgets" component={WidgetsScreen} />
+      <Stack.Screen
+        name="Backup"
+        component={BackupScreen}
+        options={{ title: 'Back up and restore' }}
+      />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -10,6 +10,7 @@ import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { AccountChip } from '../../shared/AccountChip';
 import { FiguresNotice } from '../../shared/FiguresNotice';
 import { NoFigures } from '../../shared/NoFigures';
+import { CostsSection } from '../costs/CostsSection';
 import { AlertsSection } from './AlertsSection';
 import { ConnectPrompt } from './ConnectPrompt';
 import { DELETIONS, type DeletionKind } from './deletions';
@@ -32,6 +33,7 @@ function Figures() {
   return (
     <>
       <FiguresNotice />
+      <CostsSection />
     </>
   );
 }
