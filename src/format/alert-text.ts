@@ -1,33 +1,54 @@
 import type { Environment } from '../domain/account';
-import type { Alert } from '../domain/alerts';
+import type { AccountCloseOut, Alert, AlertGroup } from '../domain/alerts';
 import { formatDistance } from './ratios';
+import { formatNameList, selectNoun } from './text';
 
 interface AlertText {
   title: string;
   body: string;
 }
 
-function formatNearCloseOut(alert: Extract<Alert, { kind: 'nearCloseOut' }>): AlertText {
-  const name = alert.position?.valuation.position.instrument.name;
-  const distance = formatDistance(alert.distancePercent);
-  if (alert.scope === 'market') {
+type NearCloseOutAlert = Extract<Alert, { kind: 'nearCloseOut' }>;
+
+function formatMove(distancePercent: number, isEstimate: boolean): string {
+  return `A move of ${isEstimate ? 'about ' : ''}${formatDistance(distancePercent)}`;
+}
+
+function formatAccountMove(account: AccountCloseOut): string {
+  const move = formatMove(account.distancePercent, account.isEstimate);
+  const condition = account.includesOrders ? ' if your pending orders open' : '';
+  return `${move} against you in all markets would reach it${condition}.`;
+}
+
+function formatNearCloseOut(alert: NearCloseOutAlert, marketNames: string[]): AlertText {
+  const [nearestName] = marketNames;
+  if (alert.scope === 'account') {
+    if (alert.account.isReached) {
+      return { title: 'Close-out level reached', body: 'IG can close your positions now.' };
+    }
+    const nearestText = nearestName ? ` The nearest position is ${nearestName}.` : '';
     return {
-      title: `${name} is near close-out`,
-      body: `A ${distance} move in this market alone would reach the close-out level.`,
+      title: 'Your account is near close-out',
+      body: formatAccountMove(alert.account) + nearestText,
     };
   }
-  const orders = alert.scope === 'accountWithOrders' ? ' if your pending orders open' : '';
-  const cause =
-    alert.distancePercent === 0
-      ? 'It is at the close-out level now.'
-      : `A ${distance} move against you in all markets would reach it${orders}.`;
+
+  const { account, distancePercent, position } = alert;
+  const move = formatMove(distancePercent, position.risk.isEstimate);
+  // One market's distance alone would overstate safety when the whole account's is shorter.
+  const isAccountNearer =
+    account !== null &&
+    account.distancePercent < distancePercent &&
+    formatDistance(account.distancePercent) !== formatDistance(distancePercent);
+  const accountText = isAccountNearer ? ` ${formatAccountMove(account)}` : '';
+  const verb = selectNoun(marketNames.length, 'is', 'are');
   return {
-    title: 'Your account is near close-out',
-    body: name ? `${cause} The nearest position is ${name}.` : cause,
+    title: `${formatNameList(marketNames, 2)} ${verb} near close-out`,
+    body: `${move} in ${nearestName} alone would reach close-out.${accountText}`,
   };
 }
 
-function formatAlertOfKind(alert: Alert): AlertText {
+function formatAlertOfKind(alert: Alert, marketNames: string[]): AlertText {
   switch (alert.kind) {
     case 'marginCall':
       return {
@@ -35,20 +56,21 @@ function formatAlertOfKind(alert: Alert): AlertText {
           alert.state === 'closeOut'
             ? 'Your account is at the close-out level'
             : 'Your account is on margin call',
-        body: 'IG can close positions from here. Open the app to see what would end it.',
+        body: 'IG can close positions from here. Tap to see what would end it.',
       };
     case 'nearCloseOut':
-      return formatNearCloseOut(alert);
+      return formatNearCloseOut(alert, marketNames);
     case 'marginRateChange':
       return {
-        title: `Margin rate changed on ${alert.position.valuation.position.instrument.name}`,
-        body: 'IG has changed its margin rates for this market. Check what is free to trade.',
+        title: `Margin rate changed on ${formatNameList(marketNames, 2)}`,
+        body: 'IG now asks for a different margin. Check what is free to trade.',
       };
   }
 }
 
 /** Notifications can show on a locked screen, so the text holds no amount. */
-export function formatAlert(alert: Alert, environment: Environment): AlertText {
-  const { title, body } = formatAlertOfKind(alert);
+export function formatAlertGroup(group: AlertGroup, environment: Environment): AlertText {
+  const names = group.flatMap(({ position }) => position?.valuation.position.instrument.name ?? []);
+  const { title, body } = formatAlertOfKind(group[0], [...new Set(names)]);
   return { title: environment === 'demo' ? `Demo: ${title}` : title, body };
 }

@@ -1,40 +1,57 @@
 import type { AccountKey } from '../domain/account';
-import { findAlerts, getThrottleKey, selectThrottledTimes, type Alert } from '../domain/alerts';
+import {
+  findAlerts,
+  getThrottleKey,
+  groupAlertsByKind,
+  selectThrottledTimes,
+  type Alert,
+} from '../domain/alerts';
 import type { AccountSnapshot } from '../domain/stored-data';
-import { formatAlert } from '../format/alert-text';
+import { formatAlertGroup } from '../format/alert-text';
 import type { AlertTarget } from '../services';
+import { selectAccountKey } from './app-state';
 import { commitData, type AppStore } from './app-store';
 
 function getAlertTarget(alert: Alert): AlertTarget {
-  const isAccountAlert = alert.kind === 'nearCloseOut' && alert.scope !== 'market';
+  const isAccountAlert = alert.kind === 'nearCloseOut' && alert.scope === 'account';
   return alert.position && !isAccountAlert
     ? { screen: 'position', dealId: alert.position.dealId }
     : { screen: 'home' };
 }
 
-/** Shows the alerts that the selected account's new figures raise and that are not throttled. */
+function recordShownAlerts(app: AppStore, throttleKeys: string[]): Promise<void> {
+  const now = app.services.clock.getTime();
+  const shownTimes = Object.fromEntries(throttleKeys.map((key) => [key, now]));
+  return commitData(app, (data) =>
+    // The keys hold account and deal ids, which must not be written back after an erase.
+    data.connection
+      ? { ...data, alertTimes: { ...selectThrottledTimes(data.alertTimes, now), ...shownTimes } }
+      : data,
+  );
+}
+
+/** Shows one notification for each kind of alert that the new figures raise, unless throttled. */
 export async function showAlerts(
   app: AppStore,
   accountKey: AccountKey,
   previousSnapshot: AccountSnapshot | null,
 ): Promise<void> {
   const { notifier, clock } = app.services;
-  const { summary, data } = app.state.getState();
-  if (!summary || !data.connection) return;
-  const now = clock.getTime();
-  const throttledTimes = selectThrottledTimes(data.alertTimes, now);
+  if (!(await notifier.hasPermission())) return;
+
+  // Read after the permission check, during which the user can disconnect or switch account.
+  const state = app.state.getState();
+  const { summary, data } = state;
+  if (!summary || !data.connection || selectAccountKey(state) !== accountKey) return;
+
+  const throttledTimes = selectThrottledTimes(data.alertTimes, clock.getTime());
   const alerts = findAlerts(summary, previousSnapshot?.marketDetails ?? [], data.settings).filter(
     (alert) => !(getThrottleKey(accountKey, alert) in throttledTimes),
   );
-  if (alerts.length === 0 || !(await notifier.hasPermission())) return;
-
-  for (const alert of alerts) {
-    const text = formatAlert(alert, data.connection.environment);
-    await notifier.showAlert({ ...text, target: getAlertTarget(alert) });
+  for (const group of groupAlertsByKind(alerts)) {
+    const text = formatAlertGroup(group, data.connection.environment);
+    await notifier.showAlert({ ...text, target: getAlertTarget(group[0]) });
+    const throttleKeys = group.map((alert) => getThrottleKey(accountKey, alert));
+    await recordShownAlerts(app, throttleKeys);
   }
-  const shownTimes = Object.fromEntries(alerts.map((a) => [getThrottleKey(accountKey, a), now]));
-  await commitData(app, (latest) => ({
-    ...latest,
-    alertTimes: { ...selectThrottledTimes(latest.alertTimes, now), ...shownTimes },
-  }));
 }

@@ -16,13 +16,15 @@ export function selectWidgetInput(state: AppState) {
 /** Writes a snapshot once the stored data has loaded, and whenever its figures change. */
 export function startWidgetUpdates({ state, services }: AppStore): Unsubscribe {
   const runExclusiveWrite = limitConcurrency(1);
+  let isWriteDue = true;
   return state.subscribe((current, previous) => {
     if (current.launchStatus !== 'ready') return;
     const input = selectWidgetInput(current);
-    if (previous.launchStatus === 'ready' && shallow(input, selectWidgetInput(previous))) return;
-    // After a failed write the widgets keep their time and turn stale; the next sync writes again.
+    if (!isWriteDue && shallow(input, selectWidgetInput(previous))) return;
+    isWriteDue = false;
     runExclusiveWrite(() => services.widgetWriter.writeSnapshot(buildWidgetSnapshot(input))).catch(
-      () => undefined,
+      // The next state change retries. After a disconnect, no sync would replace the old figures.
+      () => (isWriteDue = true),
     );
   });
 }
