@@ -21,6 +21,9 @@ import {
 
 export type TypedNumberResult = { isValid: true; value: Decimal } | TypedNumberError;
 
+/** The value of a field after all of its checks, or the message for the user. */
+export type ParsedText<T> = { isValid: true; value: T } | { isValid: false; message: string };
+
 const MAX_TEXT_LENGTH = 40;
 /** The two readings of a price differ 1,000 times, so at most one is within this factor. */
 const REFERENCE_PRICE_FACTOR = 10;

@@ -1,5 +1,6 @@
 import { upsertBy } from '../domain/collections';
 import { getFundingRateKey, type FundingRate } from '../domain/costs/funding-rate';
+import { createUserFundingRate } from '../domain/costs/funding-rate-entry';
 import { commitSelectedAccount, type AppStore } from './app-store';
 
 export function saveFundingRates(
@@ -7,7 +8,7 @@ export function saveFundingRates(
   entries: readonly Pick<FundingRate, 'epic' | 'direction' | 'ratePercent'>[],
 ): Promise<void> {
   const effectiveAt = app.services.clock.getTime();
-  const rates = entries.map((entry): FundingRate => ({ ...entry, source: 'user', effectiveAt }));
+  const rates = entries.map((entry) => createUserFundingRate(entry, effectiveAt));
   return commitSelectedAccount(app, (data) => ({
     ...data,
     fundingRates: upsertBy(data.fundingRates, rates, getFundingRateKey),

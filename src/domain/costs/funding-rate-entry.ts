@@ -9,6 +9,13 @@ export type FundingRateEntryResult =
   | { isValid: true; rate: FundingRate }
   | { isValid: false; error: { kind: 'outOfRange'; minPercent: number; maxPercent: number } };
 
+export function createUserFundingRate(
+  { epic, direction, ratePercent }: Pick<FundingRate, 'epic' | 'direction' | 'ratePercent'>,
+  now: Timestamp,
+): FundingRate {
+  return { epic, direction, ratePercent, source: 'user', effectiveAt: now };
+}
+
 /** Validates a typed yearly rate. A negative `ratePercent` is a credit. */
 export function resolveFundingRateEntry(
   { epic, direction }: Pick<FundingRate, 'epic' | 'direction'>,
@@ -21,12 +28,6 @@ export function resolveFundingRateEntry(
   }
   return {
     isValid: true,
-    rate: {
-      epic,
-      direction,
-      ratePercent: ratePercent.toString(),
-      source: 'user',
-      effectiveAt: now,
-    },
+    rate: createUserFundingRate({ epic, direction, ratePercent: ratePercent.toString() }, now),
   };
 }

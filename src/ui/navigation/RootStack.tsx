@@ -15,6 +15,8 @@ import { OrdersScreen } from '../screens/home/OrdersScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
 import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
+import { FundingRatesScreen } from '../screens/funding-rates/FundingRatesScreen';
+import { PositionScreen } from '../screens/position/PositionScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { WidgetsScreen } from '../screens/widgets/WidgetsScreen';
@@ -53,6 +55,16 @@ export function RootStack() {
         name="ReduceCovers"
         component={ReduceCoversScreen}
         options={{ title: 'Reduce cover', headerRight: () => <ExplainButton topic="funds" /> }}
+      />
+      <Stack.Screen
+        name="Position"
+        component={PositionScreen}
+        options={{ title: '', headerRight: () => <ExplainButton topic="cover" /> }}
+      />
+      <Stack.Screen
+        name="FundingRates"
+        component={FundingRatesScreen}
+        options={{ title: 'Funding rates', headerRight: () => <ExplainButton topic="costs" /> }}
       />
       <Stack.Screen name="Glossary" component={GlossaryScreen} />
       <Stack.Screen

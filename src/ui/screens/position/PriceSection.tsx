@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import type { Decimal } from '../../../domain/decimal';
+import type { PositionPrice } from '../../../domain/valuation/price';
+import { formatPrice } from '../../../format/prices';
+import { formatPriceSource } from '../../../format/sources';
+import { selectCurrentMinute } from '../../../state/app-state';
+import { NumberField } from '../../components/NumberField';
+import { Row } from '../../components/Row';
+import { useAppState } from '../../hooks/use-app';
+import type { FieldEditor } from './use-field-editor';
+
+interface PriceSectionProps {
+  price: PositionPrice;
+  editor: FieldEditor<Decimal>;
+  onFocus: () => void;
+}
+
+/** Shows the fallback price and takes the user's own. It is empty while IG sends a price. */
+export function PriceSection({ price, editor, onFocus }: PriceSectionProps) {
+  const source = formatPriceSource(price, useAppState(selectCurrentMinute));
+  if (source === null) return null;
+  return (
+    <View>
+      <Row label="Price used" detail={source} value={formatPrice(price.value)} />
+      <NumberField
+        label="Your price"
+        hint="Type the price from IG’s own platform for closer estimates. It is used until IG sends one."
+        autoFocus={editor.isOpen}
+        onFocus={() => {
+          editor.open();
+          onFocus();
+        }}
+        {...editor.fieldProps}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+import {
+  calculateCoverScaleIndex,
+  calculateMarginPercent,
+  COVER_SCALE_PERCENTS,
+} from '../../../../domain/cover/cover-scale';
+import type { PositionValuation } from '../../../../domain/valuation/position-valuation';
+import { formatCoverPercent, formatPercent } from '../../../../format/ratios';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Slider } from '../../../components/Slider';
+import type { CoverEditor } from './use-cover-editor';
+
+const PRESETS = [10, 20, 25, 50, 100].map((value) => ({ value, label: formatPercent(value) }));
+
+/** Sets the cover percentage without the keyboard. */
+export function CoverPicker({
+  valuation,
+  editor,
+}: {
+  valuation: PositionValuation;
+  editor: CoverEditor;
+}) {
+  const { source, setSource } = editor.fields;
+  const coverPercent = editor.cover?.ratios?.coverPercent;
+  const marginPercent = calculateMarginPercent(valuation);
+  const setPercent = (percent: number) =>
+    setSource({ field: 'coverPercent', text: String(percent) });
+  return (
+    <View>
+      <Slider
+        label="Cover level"
+        valueText={
+          coverPercent === undefined ? 'No cover' : `${formatCoverPercent(coverPercent)} cover`
+        }
+        value={calculateCoverScaleIndex(coverPercent ?? 0)}
+        minimum={0}
+        maximum={COVER_SCALE_PERCENTS.length - 1}
+        onChange={(index) => {
+          const percent = COVER_SCALE_PERCENTS[index];
+          if (percent !== undefined) setPercent(percent);
+        }}
+        marker={
+          marginPercent === null
+            ? undefined
+            : {
+                value: calculateCoverScaleIndex(marginPercent),
+                label: `IG’s margin, ${formatPercent(marginPercent)}`,
+              }
+        }
+      />
+      <SegmentedControl
+        label="Cover presets"
+        options={PRESETS}
+        value={source?.field === 'coverPercent' ? Number(source.text) : null}
+        onChange={setPercent}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import type { Ref } from 'react';
+import { View, type TextInput } from 'react-native';
+import type { AccountSummary, PositionSummary } from '../../../../domain/account-summary';
+import { getCoverBase } from '../../../../domain/cover/cover-valuation';
+import { formatMoney, getCurrencySymbol } from '../../../../format/money';
+import { FieldGroup } from '../../../components/FieldGroup';
+import { NumberField } from '../../../components/NumberField';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { Stack } from '../../../components/Stack';
+import { Footnote } from '../Footnote';
+import { formatCoverFields, type CoverField } from './cover-fields';
+import { CoverNotes } from './CoverNotes';
+import { CoverPicker } from './CoverPicker';
+import { CoverPreview } from './CoverPreview';
+import type { CoverEditor } from './use-cover-editor';
+
+interface CoverSectionProps {
+  summary: AccountSummary;
+  position: PositionSummary;
+  editor: CoverEditor;
+  amountInputRef: Ref<TextInput | null>;
+  onFocus: () => void;
+}
+
+export function CoverSection({
+  summary,
+  position,
+  editor,
+  amountInputRef,
+  onFocus,
+}: CoverSectionProps) {
+  const { valuation } = position;
+  const { fields, cover, error, isOpen } = editor;
+  const exposure = getCoverBase(valuation);
+  const derivedTexts = formatCoverFields(cover);
+
+  function getFieldProps(field: CoverField) {
+    const linkedProps = fields.getFieldProps(field, derivedTexts[field]);
+    return {
+      ...linkedProps,
+      isInvalid: error !== undefined && fields.source?.field === field,
+      onFocus: () => {
+        linkedProps.onFocus();
+        editor.open();
+        onFocus();
+      },
+    };
+  }
+
+  return (
+    <View>
+      <SectionHeader
+        title="Money behind it"
+        note={isOpen && exposure ? `Exposure ${formatMoney(exposure)}` : undefined}
+      />
+      <Stack>
+        <FieldGroup error={error}>
+          <NumberField
+            ref={amountInputRef}
+            label="Amount"
+            prefix={getCurrencySymbol(valuation.terms.accountCurrency)}
+            size={isOpen ? 'large' : 'compact'}
+            autoFocus={isOpen}
+            {...getFieldProps('amount')}
+          />
+          {exposure && (
+            <>
+              <NumberField label="Cover" suffix="%" {...getFieldProps('coverPercent')} />
+              <NumberField
+                label="Leverage"
+                suffix="×"
+                placeholder="–"
+                {...getFieldProps('leverage')}
+              />
+            </>
+          )}
+        </FieldGroup>
+        {isOpen && exposure && <CoverPicker valuation={valuation} editor={editor} />}
+        {isOpen && <CoverPreview summary={summary} position={position} nextCover={cover} />}
+        {cover && <CoverNotes valuation={valuation} cover={cover} />}
+        {!cover && !isOpen && (
+          <Footnote text="No cover yet. Set money aside for this position, and it stops counting as free to trade." />
+        )}
+        {!exposure && <Footnote text="Its exposure is unknown, so cover is an amount only." />}
+      </Stack>
+    </View>
+  );
+}
