@@ -2,6 +2,9 @@ import { indexBy } from '../collections';
 import type { Deal } from '../deal';
 import { isLinearInstrument, type MarketSearchResult } from '../market';
 
+/** Enough to name a market before its details have arrived. */
+export type MarketChoice = Pick<MarketSearchResult, 'epic' | 'name' | 'expiry'>;
+
 export interface MarketOptions {
   heldMarkets: MarketSearchResult[];
   /** The search results that are not in `heldMarkets`, in IG's order. */
@@ -22,13 +25,13 @@ function matchesSearchTerm({ name }: MarketSearchResult, searchTerm: string): bo
  * match it by name or that IG found. Markets that cannot be planned are left out.
  */
 export function listMarketOptions(
-  positions: readonly Deal[],
+  deals: readonly Deal[],
   searchResults: readonly MarketSearchResult[],
   searchTerm: string,
 ): MarketOptions {
   const resultEpics = new Set(searchResults.map((market) => market.epic));
   const heldMarkets = removeDuplicates(
-    positions.map(({ instrument: { epic, name, type, expiry }, quote }) => ({
+    deals.map(({ instrument: { epic, name, type, expiry }, quote }) => ({
       epic,
       name,
       type,

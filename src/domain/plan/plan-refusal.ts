@@ -2,7 +2,8 @@ import { greaterThan, isPositive } from 'dinero.js';
 import { findRatioError, type CoverRatio, type CoverRatioError } from '../cover/cover-entry';
 import type { Decimal } from '../decimal';
 import type { UnknownReason } from '../figure';
-import { convertMoneyToDecimal, createMoney, type Money } from '../money';
+import type { MarketDetails } from '../market';
+import { convertMoneyToDecimal, createMoney, type CurrencyCode, type Money } from '../money';
 import { calculateLeverage, calculateSize, findMaxLeverage, raiseToMinAmount } from './plan-size';
 import { calculatePlanMargin, type PlanTerms } from './plan-terms';
 
@@ -19,6 +20,9 @@ export type PlanRefusal =
   | {
       kind: 'belowMinSize';
       minSize: Decimal;
+      /** With `currency`, gives `minSize` its unit. */
+      details: MarketDetails;
+      currency: CurrencyCode;
       requiredAmount: Money;
       /** Null unless the leverage must also come down. */
       maxLeverage: Decimal | null;
@@ -43,7 +47,8 @@ function refuseBelowMinSize(terms: PlanTerms, amount: Money, ratio: CoverRatio):
   const suggestion = greaterThan(margin, requiredAmount)
     ? suggestLowerLeverage(terms, amount, ratio)
     : { requiredAmount, maxLeverage: null };
-  return { kind: 'belowMinSize', minSize: terms.minSize, ...suggestion };
+  const { minSize, details, currency } = terms;
+  return { kind: 'belowMinSize', minSize, details, currency, ...suggestion };
 }
 
 export function findPlanRefusal(

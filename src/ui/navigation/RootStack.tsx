@@ -13,7 +13,9 @@ import { RollScreen } from '../screens/checks/RollScreen';
 import { UnreadableRowsScreen } from '../screens/checks/UnreadableRowsScreen';
 import { OrdersScreen } from '../screens/home/OrdersScreen';
 import { ConnectScreen } from '../screens/connect/ConnectScreen';
+import { ChargeHistoryScreen } from '../screens/costs/ChargeHistoryScreen';
 import { GlossaryScreen } from '../screens/glossary/GlossaryScreen';
+import { MarketSearchScreen } from '../screens/market-search/MarketSearchScreen';
 import { BackupScreen } from '../screens/backup/BackupScreen';
 import { FundingRatesScreen } from '../screens/funding-rates/FundingRatesScreen';
 import { PositionScreen } from '../screens/position/PositionScreen';
@@ -114,6 +116,16 @@ export function RootStack() {
         options={{ title: 'Back up and restore' }}
       />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen
+        name="MarketSearch"
+        component={MarketSearchScreen}
+        options={{ title: 'Choose a market' }}
+      />
+      <Stack.Screen
+        name="ChargeHistory"
+        component={ChargeHistoryScreen}
+        options={{ title: 'Charges' }}
+      />
     </Stack.Navigator>
   );
 }

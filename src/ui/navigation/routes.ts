@@ -1,12 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountKey } from '../../domain/account';
+import type { MarketChoice } from '../../domain/plan/market-options';
 import type { GlossaryTopic } from '../screens/glossary/glossary-topics';
 
 export type TabParams = {
   Home: undefined;
   Positions: undefined;
-  /** `epic` is the market that Market search chose. */
-  Plan: { epic: string } | undefined;
+  /** The market that Market search chose. It does not apply to another account. */
+  Plan: { accountKey: AccountKey; market: MarketChoice } | undefined;
   Account: undefined;
 };
 
