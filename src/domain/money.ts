@@ -1,4 +1,4 @@
-import { add, dinero, subtract, toSnapshot, type Dinero, type DineroCurrency } from 'dinero.js';
+import { dinero, subtract, toSnapshot, type Dinero, type DineroCurrency } from 'dinero.js';
 import * as currencies from 'dinero.js/currencies';
 import { Decimal, type DecimalString } from './decimal';
 
@@ -54,8 +54,17 @@ export function convertMoneyToNumber(money: Money): number {
   return amount / 10 ** scale;
 }
 
+/** Adds minor units directly, because dinero's `add` is too slow for a sum on each keystroke. */
 export function sumMoney(amounts: readonly Money[], code: CurrencyCode): Money {
-  return amounts.reduce((total, amount) => add(total, amount), createMoneyFromMinorUnits(0, code));
+  let totalMinorUnits = 0;
+  for (const money of amounts) {
+    const { amount, currency } = toSnapshot(money);
+    if (currency.code !== code) {
+      throw new RangeError(`amounts must all be in ${code}, received ${currency.code}`);
+    }
+    totalMinorUnits += amount;
+  }
+  return createMoneyFromMinorUnits(totalMinorUnits, code);
 }
 
 export function negateMoney(money: Money): Money {

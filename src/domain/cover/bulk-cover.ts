@@ -1,12 +1,4 @@
-import { lessThan, maximum, minimum } from 'dinero.js';
-import { applyPercent, Decimal } from '../decimal';
-import {
-  convertMoneyToDecimal,
-  createMoney,
-  createMoneyFromMinorUnits,
-  getMinorUnitDigits,
-  type Money,
-} from '../money';
+import { createMoney, createMoneyFromMinorUnits, getMinorUnits, type Money } from '../money';
 import type { AccountValuation } from '../valuation/account-valuation';
 import type { PositionValuation } from '../valuation/position-valuation';
 import { applyCoverRatio, type CoverRatio } from './cover-entry';
@@ -44,13 +36,13 @@ interface CoverReduction {
   fundsAfter: FreeFunds;
 }
 
-function proposeCover({ valuation, cover }: PositionCover, amount: Money): ProposedCover {
-  const smallestAmount = createMoneyFromMinorUnits(1, valuation.terms.accountCurrency);
-  return {
-    valuation,
-    before: cover,
-    after: valueCover(valuation, maximum([amount, smallestAmount])),
-  };
+/** A cover must be above 0, so it is at least one minor unit. */
+function proposeCover({ valuation, cover }: PositionCover, minorUnits: number): ProposedCover {
+  const amount = createMoneyFromMinorUnits(
+    Math.max(1, minorUnits),
+    valuation.terms.accountCurrency,
+  );
+  return { valuation, before: cover, after: valueCover(valuation, amount) };
 }
 
 export function selectPositionsInScope(
@@ -86,9 +78,13 @@ export function proposeBulkCover(
   const changes = partitionPositions(account.positions, scope).eligible.map((position) => {
     const { valuation, base } = position;
     const amount = createMoney(applyCoverRatio(base, ratio), valuation.terms.accountCurrency);
-    const floor = valuation.margin.isKnown ? minimum([valuation.margin.value, base]) : amount;
-    const isRaisedToMargin = lessThan(amount, floor);
-    return { ...proposeCover(position, isRaisedToMargin ? floor : amount), isRaisedToMargin };
+    const minorUnits = getMinorUnits(amount);
+    const marginMinorUnits = valuation.margin.isKnown ? getMinorUnits(valuation.margin.value) : 0;
+    const floorMinorUnits = Math.min(marginMinorUnits, getMinorUnits(base));
+    return {
+      ...proposeCover(position, Math.max(minorUnits, floorMinorUnits)),
+      isRaisedToMargin: minorUnits < floorMinorUnits,
+    };
   });
   return { changes, fundsAfter: previewFreeFunds(account.valuation, account.funds, changes) };
 }
@@ -96,16 +92,15 @@ export function proposeBulkCover(
 const REDUCTION_STEP_COUNT = 1000;
 
 function reduceCovers(account: AccountCovers, stepCount: number): CoverReduction {
-  const { currency } = account.valuation.account;
   const reductionPercent = (stepCount * 100) / REDUCTION_STEP_COUNT;
-  const remainingPercent = new Decimal(100).minus(reductionPercent);
+  const remainingStepCount = REDUCTION_STEP_COUNT - stepCount;
   const changes = account.positions.flatMap((position) => {
     if (!position.cover) return [];
-    const amount = applyPercent(
-      convertMoneyToDecimal(position.cover.effectiveAmount),
-      remainingPercent,
-    ).decimalPlaces(getMinorUnitDigits(currency), Decimal.ROUND_DOWN);
-    return proposeCover(position, createMoney(amount, currency));
+    const minorUnits = getMinorUnits(position.cover.effectiveAmount);
+    return proposeCover(
+      position,
+      Math.floor((minorUnits * remainingStepCount) / REDUCTION_STEP_COUNT),
+    );
   });
   const fundsAfter = previewFreeFunds(account.valuation, account.funds, changes);
   return { reductionPercent, changes, fundsAfter };

@@ -1,7 +1,11 @@
-import { lessThan, subtract } from 'dinero.js';
 import type { Decimal } from '../decimal';
 import { mapFigure, type Figure } from '../figure';
-import { clampToZero, convertMoneyToDecimal, getMinorUnits, type Money } from '../money';
+import {
+  convertMoneyToDecimal,
+  createMoneyFromMinorUnits,
+  getMinorUnits,
+  type Money,
+} from '../money';
 import type { PositionValuation } from '../valuation/position-valuation';
 
 export interface CoverValuation {
@@ -30,25 +34,29 @@ export function getCoverCap(valuation: PositionValuation): Money | null {
   return valuation.price.source === 'live' ? getCoverBase(valuation) : null;
 }
 
+/** Compares minor units directly, because a bulk edit values every cover on each keystroke. */
 export function valueCover(valuation: PositionValuation, amount: Money): CoverValuation {
-  const { margin, profitLoss } = valuation;
+  const { margin, profitLoss, terms } = valuation;
   const cap = getCoverCap(valuation);
   const base = getCoverBase(valuation);
-  const isCapped = cap !== null && lessThan(cap, amount);
+  const isCapped = cap !== null && getMinorUnits(cap) < getMinorUnits(amount);
   const effectiveAmount = isCapped ? cap : amount;
+  const effectiveMinorUnits = getMinorUnits(effectiveAmount);
+  // An unknown margin counts as 0, so the whole cover is deducted from free funds.
+  const marginMinorUnits = margin.isKnown ? getMinorUnits(margin.value) : 0;
   const lossMinorUnits = profitLoss.isKnown ? -getMinorUnits(profitLoss.value) : 0;
   return {
     amount,
     effectiveAmount,
     isCapped,
-    // An unknown margin counts as 0, so the whole cover is deducted from free funds.
-    amountAboveMargin: margin.isKnown
-      ? clampToZero(subtract(effectiveAmount, margin.value))
-      : effectiveAmount,
-    isBelowMargin: margin.isKnown && lessThan(effectiveAmount, margin.value),
+    amountAboveMargin: createMoneyFromMinorUnits(
+      Math.max(0, effectiveMinorUnits - marginMinorUnits),
+      terms.accountCurrency,
+    ),
+    isBelowMargin: effectiveMinorUnits < marginMinorUnits,
     ratios: base && {
-      coverPercent: (getMinorUnits(effectiveAmount) * 100) / getMinorUnits(base),
-      leverage: getMinorUnits(base) / getMinorUnits(effectiveAmount),
+      coverPercent: (effectiveMinorUnits * 100) / getMinorUnits(base),
+      leverage: getMinorUnits(base) / effectiveMinorUnits,
     },
     lossPercentOfCover: lossMinorUnits > 0 ? (lossMinorUnits * 100) / getMinorUnits(amount) : null,
   };
