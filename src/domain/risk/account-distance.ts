@@ -1,12 +1,12 @@
 import type { Thresholds } from '../settings';
 import type { ProjectionOptions } from './deal-projection';
-import type { Distance } from './distance';
+import type { ByThreshold, Distance } from './distance';
 import { solveDistance } from './distance-solver';
 import { removeFloatError } from './precision';
 import type { ProjectedPosition } from './projected-deal';
 import type { MarketDeals } from './projection';
 import type { ProjectionModel } from './projection-model';
-import { convertPercentToFraction } from './thresholds';
+import { convertPercentToFraction, mapThresholds } from './thresholds';
 import { createExcessPaths, projectMarket, type MarketPaths } from './worst-move';
 
 export const WITHOUT_ORDERS: ProjectionOptions = {
@@ -58,6 +58,17 @@ export function calculateMarginCallDistance(
   thresholds: Thresholds,
 ): Distance {
   return solveMarginCallDistance(model, model.marketByKey.values(), thresholds);
+}
+
+/** Returns both whole-account distances, without orders. */
+export function calculateAccountDistances(
+  model: ProjectionModel,
+  thresholds: Thresholds,
+): ByThreshold<Distance> {
+  const paths = [...model.marketByKey.values()].map((market) =>
+    projectMarket(market, WITHOUT_ORDERS),
+  );
+  return mapThresholds(thresholds, (threshold) => solveAccountDistance(model, paths, threshold));
 }
 
 /** Returns `calculateMarginCallDistance` after `planned` has opened and paid the spread. */

@@ -23,6 +23,10 @@ export interface BuiltInMove {
 export interface BuiltInScenario {
   id: string;
   name: string;
+  /** A few words for the scenario's card. */
+  summary: string;
+  /** Completes "Margin level if". */
+  condition: string;
   description: string;
   moves: BuiltInMove[];
   /** The reports that the `seen` moves come from. */
@@ -73,25 +77,38 @@ function createHomeIndexMoves(
   ];
 }
 
-function createEquityScenario(id: string, name: string, movePercent: DecimalString) {
+function createEquityScenario(
+  id: string,
+  change: string,
+  summary: string,
+  movePercent: DecimalString,
+): BuiltInScenario {
   const createMove = (label: string, assetClass: 'index' | 'share'): BuiltInMove => ({
     label,
     target: { kind: 'assetClass', assetClass },
     movePercent,
     basis: 'hypothetical',
   });
-  const description = 'Every share and stock index moves together. Nothing else does.';
-  const moves = [createMove('Indices', 'index'), createMove('Shares', 'share')];
-  return { id, name, description, moves, sourceUrls: [] };
+  return {
+    id,
+    name: `Shares and indices ${change}`,
+    summary,
+    condition: `shares and indices ${change}`,
+    description: 'Every share and stock index moves together. Nothing else does.',
+    moves: [createMove('Indices', 'index'), createMove('Shares', 'share')],
+    sourceUrls: [],
+  };
 }
 
 export const BUILT_IN_SCENARIOS: BuiltInScenario[] = [
-  createEquityScenario('equities-fall-10', 'Shares and indices −10%', '-10'),
-  createEquityScenario('equities-fall-20', 'Shares and indices −20%', '-20'),
-  createEquityScenario('equities-rise-10', 'Shares and indices +10%', '10'),
+  createEquityScenario('equities-fall-10', 'fall 10%', 'A sharp correction', '-10'),
+  createEquityScenario('equities-fall-20', 'fall 20%', 'A bear market', '-20'),
+  createEquityScenario('equities-rise-10', 'rise 10%', 'A strong rally', '10'),
   {
     id: 'every-market-against-5',
     name: 'Every market 5% against you',
+    summary: 'All at the same time',
+    condition: 'every market moves 5% against you',
     description: 'Each market moves up to 5%, whichever way hurts you most.',
     moves: [
       {
@@ -106,7 +123,9 @@ export const BUILT_IN_SCENARIOS: BuiltInScenario[] = [
   {
     id: '1987-10-19',
     name: 'Black Monday',
-    description: '19 October 1987. Wall Street lost more than a fifth in a day.',
+    summary: '19 October 1987',
+    condition: '19 October 1987 repeats',
+    description: 'Wall Street lost more than a fifth in a day.',
     moves: [
       createSeenMove('dow', '-22.6'),
       ...createHomeIndexMoves('sp500', '-20.4'),
@@ -120,7 +139,9 @@ export const BUILT_IN_SCENARIOS: BuiltInScenario[] = [
   {
     id: '2015-01-15',
     name: 'Swiss franc shock',
-    description: '15 January 2015. The franc’s cap was dropped. Currencies are at the day’s lows.',
+    summary: '15 January 2015',
+    condition: '15 January 2015 repeats',
+    description: 'The franc’s cap was dropped. Currencies are at the day’s lows.',
     moves: [
       createPairMove('EUR', 'CHF', '-28.4'),
       createPairMove('USD', 'CHF', '-27.5'),
@@ -138,7 +159,9 @@ export const BUILT_IN_SCENARIOS: BuiltInScenario[] = [
   {
     id: '2016-06-24',
     name: 'Brexit vote',
-    description: '24 June 2016. The pound and shares fell, and gold rose. Oil is at the day’s low.',
+    summary: '24 June 2016',
+    condition: '24 June 2016 repeats',
+    description: 'The pound and shares fell, and gold rose. Oil is at the day’s low.',
     moves: [
       createPairMove('GBP', 'USD', '-8'),
       createPairMove('GBP', 'EUR', '-6'),
@@ -167,7 +190,9 @@ export const BUILT_IN_SCENARIOS: BuiltInScenario[] = [
   {
     id: '2020-03-12',
     name: 'Covid crash',
-    description: '12 March 2020. Shares, gold and bitcoin all fell together.',
+    summary: '12 March 2020',
+    condition: '12 March 2020 repeats',
+    description: 'Shares, gold and bitcoin all fell together.',
     moves: [
       ...createHomeIndexMoves('ftse100', '-10.9'),
       ...createHomeIndexMoves('dax', '-12.2'),
@@ -187,7 +212,9 @@ export const BUILT_IN_SCENARIOS: BuiltInScenario[] = [
   {
     id: '2025-04-09',
     name: 'Tariff pause rally',
-    description: '9 April 2025. US shares leapt, which hurt anyone who had sold them.',
+    summary: '9 April 2025',
+    condition: '9 April 2025 repeats',
+    description: 'US shares leapt, which hurt anyone who had sold them.',
     moves: [
       ...createHomeIndexMoves('sp500', '9.52'),
       createSeenMove('dow', '7.87'),

@@ -76,9 +76,10 @@ export function isProgressReached(start: number, progress: number): boolean {
 export function evaluateStressPath(
   { current, marginCallThreshold, segments }: StressPath,
   progress: number,
-): { account: EquityAndMargin; worst: WorstPoint } {
+): { account: EquityAndMargin; worst: WorstPoint; finalPoint: WorstPoint } {
   const segment = findSegment(segments, progress + MOVE_TOLERANCE);
   const account = evaluateSegment(current, segment, progress);
   const worst = includePoint(segment.worst, account, segment.start, marginCallThreshold);
-  return { account, worst };
+  const finalPoint = includePoint(NO_WORST_POINT, account, segment.start, marginCallThreshold);
+  return { account, worst, finalPoint };
 }

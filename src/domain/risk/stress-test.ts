@@ -45,6 +45,8 @@ export interface StressResult {
   lowestMarginLevelPercent: number | null;
   /** Taken from the lowest level on the way, because an exit can hide an earlier margin call. */
   state: MarginState;
+  /** The state at the end of the move, which is never worse than `state`. */
+  finalState: MarginState;
   /** The deposit that holds the margin-call level all the way. Null while `state` is `fine`. */
   depositNeeded: Money | null;
   /** Largest loss from now first. */
@@ -105,7 +107,7 @@ function getStressState(worst: WorstPoint, thresholds: Thresholds): MarginState 
 export function evaluateStress(prepared: PreparedStress, progress: number): StressResult {
   const { model, thresholds } = prepared.input;
   const { currency } = model.valuation.account;
-  const { account, worst } = evaluateStressPath(prepared.path, progress);
+  const { account, worst, finalPoint } = evaluateStressPath(prepared.path, progress);
   const state = getStressState(worst, thresholds);
   const outcomes = prepared.movedOutcomeGetters
     .map((getOutcome) => getOutcome(progress))
@@ -117,6 +119,7 @@ export function evaluateStress(prepared: PreparedStress, progress: number): Stre
     marginLevelPercent: calculateMarginLevelPercent(account),
     lowestMarginLevelPercent: worst.lowestMarginLevelPercent,
     state,
+    finalState: getStressState(finalPoint, thresholds),
     depositNeeded:
       state === 'fine' ? null : createDeposit(removeFloatError(worst.highestDeficit), currency),
     positionsAtRisk: selectPositionsAtRisk(outcomes, worst.marginCallStart),

@@ -12,6 +12,8 @@ interface CardProps {
   detail?: string;
   value?: string;
   valueTone?: Tone;
+  /** Shown below `value`, in its tone. */
+  valueDetail?: string;
   /** Link-coloured text such as "Change", shown at the right edge. */
   actionLabel?: string;
   /** Makes the card one option of a radio group. */
@@ -24,6 +26,7 @@ export function Card({
   detail,
   value,
   valueTone,
+  valueDetail,
   actionLabel,
   isSelected,
   onPress,
@@ -33,7 +36,7 @@ export function Card({
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
-      aria-label={joinSpokenParts([label, detail, value, actionLabel])}
+      aria-label={joinSpokenParts([label, detail, value, valueDetail, actionLabel])}
       onPress={onPress}
       style={[
         styles.card,
@@ -51,9 +54,16 @@ export function Card({
         ) : null}
       </View>
       {value ? (
-        <Text variant="heading" role="none" tone={valueTone} isTabular style={styles.end}>
-          {value}
-        </Text>
+        <View style={styles.value}>
+          <Text variant="heading" role="none" tone={valueTone} isTabular style={styles.end}>
+            {value}
+          </Text>
+          {valueDetail ? (
+            <Text variant="caption" weight="medium" tone={valueTone} style={styles.end}>
+              {valueDetail}
+            </Text>
+          ) : null}
+        </View>
       ) : null}
       {actionLabel ? (
         <Text variant="small" weight="medium" tone="accent" style={styles.end}>
@@ -79,5 +89,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
   },
   text: { flexGrow: 1, flexBasis: '60%' },
+  value: { maxWidth: '100%' },
   end: { maxWidth: '100%', textAlign: 'right' },
 });

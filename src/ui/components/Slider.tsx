@@ -22,6 +22,8 @@ interface SliderProps {
 }
 
 const THUMB_SIZE = 24;
+/** The distance from either edge to the centre of the thumb at its limit. */
+export const SLIDER_TRACK_INSET = THUMB_SIZE / 2;
 const MAX_DECIMAL_PLACES = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
@@ -85,7 +87,7 @@ export function Slider({
         <SliderMarker
           label={marker.label}
           fraction={getFraction(marker.value)}
-          trackInset={THUMB_SIZE / 2}
+          trackInset={SLIDER_TRACK_INSET}
         />
       )}
     </View>

@@ -20,6 +20,9 @@ import { BackupScreen } from '../screens/backup/BackupScreen';
 import { FundingRatesScreen } from '../screens/funding-rates/FundingRatesScreen';
 import { PositionScreen } from '../screens/position/PositionScreen';
 import { PrivacyScreen } from '../screens/privacy/PrivacyScreen';
+import { ScenarioEditorScreen } from '../screens/scenario-editor/ScenarioEditorScreen';
+import { StressTestScreen } from '../screens/stress/StressTestScreen';
+import { ThresholdsScreen } from '../screens/thresholds/ThresholdsScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { WidgetsScreen } from '../screens/widgets/WidgetsScreen';
 import { ExplainButton } from '../shared/ExplainButton';
@@ -125,6 +128,21 @@ export function RootStack() {
         name="ChargeHistory"
         component={ChargeHistoryScreen}
         options={{ title: 'Charges' }}
+      />
+      <Stack.Screen
+        name="StressTest"
+        component={StressTestScreen}
+        options={{ title: 'Stress test', headerRight: () => <ExplainButton topic="stress" /> }}
+      />
+      <Stack.Screen
+        name="ScenarioEditor"
+        component={ScenarioEditorScreen}
+        options={{ title: 'Your scenario' }}
+      />
+      <Stack.Screen
+        name="Thresholds"
+        component={ThresholdsScreen}
+        options={{ title: 'Margin levels', headerRight: () => <ExplainButton topic="margin" /> }}
       />
     </Stack.Navigator>
   );

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SavedScenario } from '../../domain/risk/scenario';
 import type { AccountKey } from '../../domain/account';
 import type { MarketChoice } from '../../domain/plan/market-options';
 import type { GlossaryTopic } from '../screens/glossary/glossary-topics';
@@ -35,6 +36,8 @@ export type RootParams = {
 
   /** `dealId` selects that position's market. */
   StressTest: { dealId: string } | undefined;
+  /** `scenario` is a saved scenario, or a draft with a new id. */
+  ScenarioEditor: { scenario: SavedScenario };
   Thresholds: undefined;
 
   MarketSearch: undefined;

@@ -1,0 +1,90 @@
+import type { Fill } from '../domain/risk/deal-projection';
+import type { MoveError } from '../domain/risk/move';
+import { MAX_MOVE_PERCENT } from '../domain/risk/move';
+import type { AssetClass, MoveTarget } from '../domain/risk/scenario';
+import type { StressResult } from '../domain/risk/stress-test';
+import type { MarginState } from '../domain/risk/thresholds';
+import { formatNumber } from './digits';
+import { formatMarginLevel, formatPercent } from './ratios';
+import { formatCount, formatNameList } from './text';
+
+const LABEL_BY_STATE: Record<MarginState, string> = {
+  fine: 'No margin call',
+  marginCall: 'Margin call',
+  closeOut: 'Close-out',
+};
+
+const LABEL_BY_FILL_KIND: Record<Fill['kind'], string> = {
+  order: 'Order opens',
+  takeProfit: 'Take-profit fills',
+  guaranteedStop: 'Guaranteed stop fills',
+  stop: 'Stop fills',
+};
+
+const LABEL_BY_ASSET_CLASS: Record<AssetClass, string> = {
+  index: 'Indices',
+  volatilityIndex: 'Volatility indices',
+  share: 'Shares',
+  commodity: 'Commodities',
+  bond: 'Bonds',
+  preciousMetal: 'Gold and silver',
+  crypto: 'Crypto',
+};
+
+/** "Margin call", or "Margin call on the way" when the move ends in a better state. */
+export function formatStressState({ state, finalState }: StressResult): string {
+  return state === finalState ? LABEL_BY_STATE[state] : `${LABEL_BY_STATE[state]} on the way`;
+}
+
+/** "77%", "≈77%", or "No margin" when `levelPercent` is null. */
+export function formatProjectedLevel(levelPercent: number | null, isEstimate = false): string {
+  if (levelPercent === null) return 'No margin';
+  return `${isEstimate ? '≈' : ''}${formatMarginLevel(levelPercent)}`;
+}
+
+/** Says what makes every result of an account incomplete. Empty when nothing does. */
+export function formatStressCaveat({ leftOut, isEstimate }: StressResult): string {
+  const { totalCount, deals } = leftOut.positions;
+  const leftOutText =
+    deals.length === totalCount
+      ? formatNameList(deals.map(({ marketName }) => marketName))
+      : formatCount(totalCount, 'position');
+  return [
+    totalCount > 0 && `Leaves out ${leftOutText}, so it could be worse.`,
+    isEstimate && 'An estimate: a live price or a margin is missing.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** "falls 25%", "rises 2.5%", "stays where it is" */
+export function formatMovePhrase(movePercent: number): string {
+  if (movePercent === 0) return 'stays where it is';
+  return `${movePercent < 0 ? 'falls' : 'rises'} ${formatPercent(Math.abs(movePercent))}`;
+}
+
+/** "−25", "+2.5": the text of a move field, ungrouped so that it can be edited. */
+export function formatMoveEntry(movePercent: number, maxDecimals = 2): string {
+  return formatNumber(movePercent, { maxDecimals, hasPlusSign: true }).replace(/,/g, '');
+}
+
+export function formatMoveError(error: MoveError): string {
+  return error === 'belowMinimum'
+    ? 'A price can’t fall by more than 100%.'
+    : `The largest rise you can test is ${formatPercent(MAX_MOVE_PERCENT)}.`;
+}
+
+export function formatFillKind(kind: Fill['kind']): string {
+  return LABEL_BY_FILL_KIND[kind];
+}
+
+export function formatMoveTarget(target: MoveTarget): string {
+  switch (target.kind) {
+    case 'market':
+      return target.marketName;
+    case 'assetClass':
+      return LABEL_BY_ASSET_CLASS[target.assetClass];
+    case 'currency':
+      return target.currency;
+  }
+}

@@ -1,0 +1,59 @@
+import X from 'lucide-react-native/icons/x';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { validateMovePercent } from '../../../domain/risk/move';
+import type { MoveTarget } from '../../../domain/risk/scenario';
+import { formatMoveError, formatMoveTarget } from '../../../format/stress-text';
+import { spacing } from '../../../theme/layout';
+import { IconButton } from '../../components/IconButton';
+import { NumberField } from '../../components/NumberField';
+import { parseMovePercent, type ScenarioControl } from './scenario-form';
+
+interface MoveFieldProps {
+  control: ScenarioControl;
+  index: number;
+  target: MoveTarget;
+  onRemove: () => void;
+}
+
+/** Warns of a move out of range, and spells out a rise, because typing replaces the minus sign. */
+function formatHint(percentText: string): string | undefined {
+  const parsed = parseMovePercent(percentText);
+  if (!parsed.isValid) return undefined;
+  const error = validateMovePercent(parsed.value.toNumber());
+  if (error) return formatMoveError(error);
+  return parsed.value.isGreaterThan(0) ? 'A rise. Tap ± for a fall.' : undefined;
+}
+
+export function MoveField({ control, index, target, onRemove }: MoveFieldProps) {
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control, name: `moves.${index}.percentText` });
+  const label = formatMoveTarget(target);
+  return (
+    <View style={styles.line}>
+      <View style={styles.field}>
+        <NumberField
+          ref={ref}
+          label={label}
+          suffix="%"
+          isSigned
+          value={value}
+          onChangeText={onChange}
+          error={fieldState.error?.message}
+          hint={formatHint(value)}
+        />
+      </View>
+      <View style={styles.button}>
+        <IconButton icon={X} label={`Remove ${label}`} color="muted" onPress={onRemove} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.xs },
+  field: { flex: 1 },
+  button: { paddingTop: spacing.md },
+});

@@ -1,0 +1,51 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { AccountSummary } from '../../../domain/account-summary';
+import { stressScenario } from '../../../domain/risk/scenario-stress';
+import { createStressInput } from '../../../domain/risk/stress-input';
+import { DEFAULT_STRESS_OPTIONS } from '../../../domain/risk/stress-test';
+import {
+  formatProjectedLevel,
+  formatStressCaveat,
+  formatStressState,
+} from '../../../format/stress-text';
+import { ChangeRow } from '../../components/ChangeRow';
+import { SectionHeader } from '../../components/SectionHeader';
+import { useAppState } from '../../hooks/use-app';
+import { OutcomeRows } from '../stress/OutcomeRows';
+import { APPEARANCE_BY_STATE } from '../stress/state-appearance';
+import { resolveScenarioForm, type MoveValues, type ScenarioControl } from './scenario-form';
+
+/** Returns null while a move is invalid. */
+function previewMoves(summary: AccountSummary, moves: MoveValues[]) {
+  const { values } = resolveScenarioForm('preview', { name: 'preview', moves }, []);
+  if (!values.moves) return null;
+  return stressScenario(createStressInput(summary, DEFAULT_STRESS_OPTIONS), {
+    moves: values.moves,
+  });
+}
+
+export function ScenarioPreview({ control }: { control: ScenarioControl }) {
+  const summary = useAppState((state) => state.summary);
+  const moves = useDeferredValue(useWatch({ control, name: 'moves' }));
+  const result = useMemo(() => summary && previewMoves(summary, moves), [summary, moves]);
+  if (!summary || !result) return null;
+  const { equity, marginLevelPercent } = summary.valuation;
+  return (
+    <View>
+      <SectionHeader
+        title="On your account"
+        note={formatStressState(result)}
+        subtitle={`If your orders fill and ordinary stops don’t hold. ${formatStressCaveat(result)}`.trim()}
+      />
+      <ChangeRow
+        label="Margin level"
+        before={formatProjectedLevel(marginLevelPercent)}
+        after={formatProjectedLevel(result.marginLevelPercent, result.isEstimate)}
+        afterTone={APPEARANCE_BY_STATE[result.state].tone}
+      />
+      <OutcomeRows equityNow={equity} result={result} />
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { indexBy } from '../../../domain/collections';
+import type { ProjectionModel } from '../../../domain/risk/projection-model';
+import type { StressResult } from '../../../domain/risk/stress-test';
+import { formatDeal } from '../../../format/deals';
+import { formatCount } from '../../../format/text';
+import { SectionHeader } from '../../components/SectionHeader';
+import { AtRiskRow, describePosition } from './AtRiskRow';
+import { PagedRows } from './PagedRows';
+
+function formatTitle(atRiskCount: number, positionCount: number): string {
+  const positions = formatCount(positionCount, 'position');
+  if (atRiskCount === 0) return 'No positions flagged';
+  if (atRiskCount < positionCount) return `At risk: ${atRiskCount} of ${positions}`;
+  return positionCount === 1 ? 'At risk: your position' : `At risk: all ${positions}`;
+}
+
+function formatSubtitle({ state, positionsAtRisk }: StressResult): string {
+  if (state !== 'fine') return 'On a margin call, IG could close any open position.';
+  return positionsAtRisk.length > 0
+    ? 'No margin call, but the loss would pass the cover you set.'
+    : 'No margin call, and no loss passes the cover you set.';
+}
+
+export function AtRiskSection({ model, result }: { model: ProjectionModel; result: StressResult }) {
+  const { positions, account, unreadablePositionCount } = model.valuation;
+  const valuationByDealId = useMemo(
+    () => indexBy(positions, ({ position }) => position.dealId),
+    [positions],
+  );
+  const positionCount = positions.length + unreadablePositionCount;
+  if (positionCount === 0) return null;
+
+  function formatDealById(dealId: string): string {
+    const valuation = valuationByDealId.get(dealId);
+    return valuation ? formatDeal(valuation.position, account.type, valuation.terms.details) : '';
+  }
+
+  return (
+    <View>
+      <SectionHeader
+        title={formatTitle(result.positionsAtRisk.length, positionCount)}
+        subtitle={formatSubtitle(result)}
+      />
+      <PagedRows
+        items={result.positionsAtRisk}
+        itemsName="positions at risk"
+        renderItem={(position) => (
+          <AtRiskRow
+            key={position.dealId}
+            {...describePosition(position, formatDealById(position.dealId))}
+          />
+        )}
+      />
+    </View>
+  );
+}

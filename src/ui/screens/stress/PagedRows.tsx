@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { LinkButton } from '../../components/LinkButton';
+
+const INITIAL_ROW_COUNT = 6;
+const PAGE_ROW_COUNT = 25;
+
+interface PagedRowsProps<Item> {
+  items: readonly Item[];
+  /** Names the items for a screen reader, such as "positions at risk". */
+  itemsName: string;
+  /** Returns an element with a key. */
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** Mounts only the first rows, so that the cost of a slider step is independent of account size. */
+export function PagedRows<Item>({ items, itemsName, renderItem }: PagedRowsProps<Item>) {
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const nextRowCount = Math.min(PAGE_ROW_COUNT, items.length - rowCount);
+  return (
+    <>
+      {items.slice(0, rowCount).map(renderItem)}
+      {nextRowCount > 0 && (
+        <LinkButton
+          label={`Show ${nextRowCount} more`}
+          spokenLabel={`Show ${nextRowCount} more ${itemsName}`}
+          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+        />
+      )}
+    </>
+  );
+}

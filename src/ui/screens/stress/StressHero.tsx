@@ -1,0 +1,34 @@
+import type { StressResult } from '../../../domain/risk/stress-test';
+import {
+  formatProjectedLevel,
+  formatStressCaveat,
+  formatStressState,
+} from '../../../format/stress-text';
+import { HeroFigure } from '../../components/HeroFigure';
+import { APPEARANCE_BY_STATE } from './state-appearance';
+
+export function StressHero({ label, result }: { label: string; result: StressResult }) {
+  const { state, marginLevelPercent, isEstimate } = result;
+  const { tone, status } = APPEARANCE_BY_STATE[state];
+  const caveat = formatStressCaveat(result);
+  // An incomplete result is never shown in the colour of safety.
+  const badgeStatus = state === 'fine' && caveat ? undefined : status;
+  return (
+    <HeroFigure
+      label={label}
+      major={
+        marginLevelPercent === null ? 'None' : formatProjectedLevel(marginLevelPercent, isEstimate)
+      }
+      tone={tone}
+      badge={{
+        label:
+          marginLevelPercent === null && state === 'fine'
+            ? 'No margin in use'
+            : formatStressState(result),
+        status: badgeStatus,
+      }}
+      caption={caveat}
+      captionTone="warning"
+    />
+  );
+}

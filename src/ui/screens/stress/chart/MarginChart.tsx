@@ -1,0 +1,77 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line } from 'react-native-svg';
+import { calculateMarginCurve } from '../../../../domain/risk/margin-curve';
+import type { MarketStress, MoveRange } from '../../../../domain/risk/market-stress';
+import { useColors } from '../../../../theme/use-colors';
+import { calculateChartLayout, CHART_HEIGHT, PLOT, type ChartData } from './chart-layout';
+import { formatChartSummary } from './chart-summary';
+import { ChartPlot } from './ChartPlot';
+
+interface MarginChartProps extends MoveRange {
+  stress: MarketStress;
+  movePercent: number;
+  /** The margin level at `movePercent`, or null when no margin is in use there. */
+  levelPercent: number | null;
+}
+
+export function MarginChart({
+  stress,
+  minPercent,
+  maxPercent,
+  stepPercent,
+  movePercent,
+  levelPercent,
+}: MarginChartProps) {
+  const colors = useColors();
+  const [width, setWidth] = useState(0);
+  const data = useMemo((): ChartData => {
+    const { model, thresholds } = stress.fall.input;
+    const range = { minPercent, maxPercent, stepPercent };
+    const curve = calculateMarginCurve(stress, range);
+    return { curve, range, thresholds, currentLevelPercent: model.valuation.marginLevelPercent };
+  }, [stress, minPercent, maxPercent, stepPercent]);
+  const summary = useMemo(() => formatChartSummary(data), [data]);
+  const layout = useMemo(
+    () => (width > 0 ? calculateChartLayout(data, width) : null),
+    [data, width],
+  );
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summary}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.chart}
+    >
+      {layout && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <ChartPlot layout={layout} />
+          <Svg width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
+            <Line
+              x1={layout.getX(movePercent)}
+              x2={layout.getX(movePercent)}
+              y1={PLOT.top}
+              y2={PLOT.bottom}
+              stroke={colors.accent}
+              strokeDasharray="3 3"
+            />
+            {levelPercent !== null && (
+              <Circle
+                cx={layout.getX(movePercent)}
+                cy={layout.getY(levelPercent)}
+                r={7}
+                fill={colors.accent}
+                stroke={colors.background}
+                strokeWidth={2}
+              />
+            )}
+          </Svg>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });
