@@ -6,7 +6,7 @@ import type { CurrencyCode, Money } from '../money';
 import type { AccountValuation } from '../valuation/account-valuation';
 import { createContractTerms, createDealTerms, type ContractTerms } from '../valuation/deal-terms';
 import type { FxRates } from '../valuation/exchange-rate';
-import { calculateMargin, selectMarginBands } from '../valuation/margin';
+import { calculateMargin } from '../valuation/margin';
 import { getOpeningPrice } from '../valuation/price';
 import { getSizeStep } from './size-step';
 
@@ -64,7 +64,7 @@ export function createPlanTerms(
   const { instrument } = details;
   if (!isLinearInstrument(instrument)) return createUnknown('notLinear');
   const currency = selectDealCurrency(details, valuation.account.currency);
-  if (currency === null || selectMarginBands(details, currency).length === 0) {
+  if (currency === null || details.marginBands.length === 0) {
     return createUnknown('marketDetailsUnavailable');
   }
 
@@ -106,7 +106,6 @@ export function calculatePlanMargin(terms: PlanTerms, size: Decimal): Money {
   const deal = { direction, size: size.toString(), level: price.toString() };
   const margin = calculateMargin({
     terms: createDealTerms(deal, terms.contract),
-    dealCurrency: terms.currency,
     price,
     filledSize,
     guaranteedStopProfitLoss: null,

@@ -68,19 +68,21 @@ export function valueAccount(
 
   const filledSizeByEpic = new Map<string, Decimal>();
   /** Adds `deal` to the tiers of its instrument and returns the size that preceded it. */
-  const fillTiers = (deal: Deal): Decimal => {
+  const fillTiers = (deal: Deal, terms: DealTerms): Decimal => {
     const filledSize = filledSizeByEpic.get(deal.instrument.epic) ?? ZERO;
-    filledSizeByEpic.set(deal.instrument.epic, filledSize.plus(deal.size));
+    filledSizeByEpic.set(deal.instrument.epic, filledSize.plus(terms.size));
     return filledSize;
   };
 
   const positions = sortByCreationTime(snapshot.positions).map((position) => {
     const typedPrice = typedPriceByDealId.get(position.dealId);
-    return valuePosition(position, getTerms(position), fillTiers(position), typedPrice);
+    const terms = getTerms(position);
+    return valuePosition(position, terms, fillTiers(position, terms), typedPrice);
   });
-  const orders = sortByCreationTime(snapshot.orders).map((order) =>
-    valueOrder(order, getTerms(order), fillTiers(order)),
-  );
+  const orders = sortByCreationTime(snapshot.orders).map((order) => {
+    const terms = getTerms(order);
+    return valueOrder(order, terms, fillTiers(order, terms));
+  });
 
   const balance = createMoney(funds.balance, account.currency);
   const profitLoss = createMoney(funds.profitLoss, account.currency);

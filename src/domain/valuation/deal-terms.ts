@@ -5,6 +5,7 @@ import { createKnown, createUnknown, mapFigure, type Figure } from '../figure';
 import { getMarketKey, isLinearInstrument, type Instrument, type MarketDetails } from '../market';
 import type { CurrencyCode } from '../money';
 import { findExchangeRate, type ExchangeRate, type FxRates } from './exchange-rate';
+import { createMarginTiers, type MarginTier } from './margin-tiers';
 
 /** What every deal in one instrument and currency shares. */
 export interface ContractTerms {
@@ -18,6 +19,8 @@ export interface ContractTerms {
   exchangeRate: Figure<ExchangeRate>;
   /** Account currency per unit of size per 1.0 of price. */
   contractValue: Figure<Decimal>;
+  /** Empty when IG has sent no tiers. */
+  marginTiers: MarginTier[];
 }
 
 export interface DealTerms extends ContractTerms {
@@ -56,6 +59,7 @@ export function createContractTerms(
     contractValue: contractSize.isKnown
       ? mapFigure(exchangeRate, (rate) => contractSize.value.times(rate.value))
       : contractSize,
+    marginTiers: createMarginTiers(details, currency),
   };
 }
 
@@ -65,11 +69,11 @@ export function createDealTerms(
 ): DealTerms {
   const size = new Decimal(deal.size);
   return {
-    ...contract,
     sign: getDirectionSign(deal.direction),
     size,
     level: new Decimal(deal.level),
     unitValue: mapFigure(contract.contractValue, (value) => value.times(size)),
+    ...contract,
   };
 }
 

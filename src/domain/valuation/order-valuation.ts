@@ -50,7 +50,6 @@ export function valueOrder(
     terms,
     margin: calculateMargin({
       terms,
-      dealCurrency: order.currency,
       price: terms.level,
       filledSize,
       guaranteedStopProfitLoss: calculateGuaranteedStopProfitLoss(order, terms),

@@ -73,7 +73,6 @@ export function valuePosition(
         : createUnknown('priceUnavailable'),
     margin: calculateMargin({
       terms,
-      dealCurrency: position.currency,
       price: price.value,
       filledSize,
       guaranteedStopProfitLoss: stop?.premium ? stop.profitLoss : null,
