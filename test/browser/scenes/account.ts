@@ -18,6 +18,13 @@ export const scenes = {
     await toggleAlert(preview, 'Near close-out');
     await preview.waitForText('Warn within 5%');
   },
+  stale: async (preview) => {
+    await preview.connect({ fixture: 'default', accountName: 'Spread bet' });
+    preview.ig.injectFault({ name: 'offline' });
+    await preview.refresh();
+    await preview.openTab('Account');
+    await preview.waitForText('Alerts');
+  },
   'alert-level-error': async (preview) => {
     await openAccount(preview);
     await toggleAlert(preview, 'Near close-out');
@@ -30,7 +37,7 @@ export const scenes = {
   'permission-refused': async (preview) => {
     await openAccount(preview, { search: '&notifications=refused', environment: 'demo' });
     await toggleAlert(preview, 'On margin call');
-    await preview.waitForText('Notifications are off for this app');
+    await preview.waitForText('Notifications are blocked');
     await preview.press('Disconnect from IG');
     await preview.waitForText('Disconnect from IG?');
   },

@@ -26,12 +26,12 @@ export async function captureScreen(page, { colorScheme, width }) {
 
 /**
  * Imitates a system text size of 200%, which react-native-web lacks. As on a phone, hero-size text
- * grows by 40% and tab labels stay as they are.
+ * grows by 40%, and tab labels and widget previews stay as they are.
  */
 export function enlargeText(page) {
   return page.evaluate(() => {
     const sizes = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input')]
-      .filter((element) => !element.closest('[role=tablist]'))
+      .filter((element) => !element.closest('[role=tablist], [role=img][aria-label*=" widget"]'))
       .map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);
         return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };

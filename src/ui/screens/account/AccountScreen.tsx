@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import { selectIsConnected } from '../../../state/app-state';
+import { selectIsConnected, selectIsStale } from '../../../state/app-state';
 import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
@@ -20,6 +20,7 @@ import { SettingsSection } from './SettingsSection';
 function Figures() {
   const hasConnection = useAppState((state) => state.data.connection !== null);
   const hasSummary = useAppState((state) => state.summary !== null);
+  const isStale = useAppState(selectIsStale);
   if (!hasConnection) return <ConnectPrompt />;
   if (!hasSummary) {
     return (
@@ -32,7 +33,8 @@ function Figures() {
   }
   return (
     <>
-      <FiguresNotice />
+      {/* The account chip already marks a demo account. */}
+      {isStale && <FiguresNotice />}
       <CostsSection />
     </>
   );

@@ -63,7 +63,7 @@ export function AlertsSection() {
         <View style={styles.banner}>
           <Banner
             status="warning"
-            title="Notifications are off for this app"
+            title="Notifications are blocked"
             message={
               wasRefused
                 ? 'Allow them in your phone’s settings, then switch the alert on.'

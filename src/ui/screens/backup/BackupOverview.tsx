@@ -115,8 +115,7 @@ export function BackupOverview({ notice, onNotice, onBackupPicked }: BackupOverv
       <Stack>
         <Text variant="title">Keep your covers safe</Text>
         <Text tone="muted">
-          They’re only on this phone, and IG can’t give them back. Save a file to take them to a new
-          one.
+          IG can’t give them back. Save a file in case you lose or change this phone.
         </Text>
       </Stack>
       <View>
