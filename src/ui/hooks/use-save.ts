@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { convertToProblem } from '../../domain/problem';
 import { formatProblem } from '../../format/problem-text';
+import type { Undo } from '../../state/covers';
 import { useShowToast } from '../components/ToastProvider';
 import { useApp } from './use-app';
 
@@ -32,5 +33,13 @@ export function useSave() {
       });
   }
 
-  return { save, isSaving };
+  /** After `write` has succeeded, shows `message` in a toast that offers its undo. */
+  function saveWithUndo(write: () => Promise<Undo>, message: string, onSaved?: () => void): void {
+    save(write, (undo) => {
+      onSaved?.();
+      showToast({ message, action: { label: 'Undo', onPress: () => save(undo) } });
+    });
+  }
+
+  return { save, saveWithUndo, isSaving };
 }

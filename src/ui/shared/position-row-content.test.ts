@@ -47,7 +47,7 @@ test('a sell that needs a rise above 100% is not called unreachable', () => {
 test('an unknown distance gives its reason', () => {
   const position = { instrument: buildInstrument({ type: 'OPT_INDICES' }) };
   expect(createContent({ position })).toMatchObject({
-    badgeLabel: 'Risk unknown',
+    badgeLabel: 'Unknown',
     caption: 'Not calculated for this product',
   });
 });
@@ -56,7 +56,7 @@ test('a position without a price has an unknown P/L and an estimated distance', 
   expect(createContent({ position: { quote: { bid: null, offer: null } } })).toMatchObject({
     profitLoss: 'P/L unknown',
     badgeLabel: '≈47.5% away',
-    note: 'No price from IG · Distance is an estimate',
+    note: 'No price from IG · Estimate',
   });
 });
 

@@ -1,10 +1,10 @@
 import { isNegative, isPositive } from 'dinero.js';
 import type { AccountType } from '../../domain/account';
 import type { PositionSummary } from '../../domain/account-summary';
+import type { Money } from '../../domain/money';
 import { formatShortMoney, formatSignedMoney } from '../../format/money';
 import { formatCoverSummary, formatPositionDeal } from '../../format/position-text';
 import { formatUnknownReason } from '../../format/sources';
-import type { Money } from '../../domain/money';
 import type { Tone } from '../../theme/colors';
 import { describeRowDistance, type RowDistance } from './position-row-distance';
 
@@ -41,7 +41,7 @@ function formatNote({ valuation, risk }: PositionSummary, isExposureShown: boole
     isExposureShown &&
       `${exposureLabel} ${notional.isKnown ? formatShortMoney(notional.value) : 'unknown'}`,
     hasOwnReason && formatUnknownReason(profitLoss.reason),
-    risk.isEstimate && 'Distance is an estimate',
+    risk.isEstimate && 'Estimate',
     risk.isHedged && 'Hedged',
   ];
   return notes.filter(Boolean).join(' · ');

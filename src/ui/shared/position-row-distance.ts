@@ -35,7 +35,7 @@ function describeCloseOut(risk: PositionRisk, nearCloseOutPercent: number): Clos
   switch (closeOut.kind) {
     case 'unknown': {
       const sentence = formatUnknownReason(closeOut.reason);
-      return { badgeLabel: 'Risk unknown', badgeStatus: 'warning', sentence };
+      return { badgeLabel: 'Unknown', badgeStatus: 'warning', sentence };
     }
     case 'noMargin':
       return { badgeLabel: 'No distance', badgeStatus: 'muted', sentence: 'No margin in use' };
@@ -70,7 +70,7 @@ export function describeRowDistance(risk: PositionRisk, nearCloseOutPercent: num
   const marginCallFraction = calculateBarFraction(risk.marginCall);
   const isOnCall = risk.marginCall.kind === 'atThreshold';
   const spokenParts = [
-    risk.closeOut.kind === 'unknown' && badgeLabel,
+    risk.closeOut.kind === 'unknown' && 'Distance unknown',
     sentence,
     formatMarginCallSentence(risk),
   ];

@@ -1,4 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
+import { View } from 'react-native';
 import type { AccountSummary } from '../../../domain/account-summary';
 import {
   getDefaultScope,
@@ -15,6 +16,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { useApp } from '../../hooks/use-app';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
+import { COVER_PRESETS } from '../../shared/cover-presets';
 import { DiscardConfirmation } from '../../shared/DiscardConfirmation';
 import { FiguresNotice } from '../../shared/FiguresNotice';
 import { SaveButton } from '../../shared/SaveButton';
@@ -22,17 +24,16 @@ import { useCoverRatioFields } from '../../shared/use-cover-ratio-fields';
 import { BulkCoverNotes } from './BulkCoverNotes';
 import { COVER_CHANGE_LIST_PROPS, type CoverChangeItem } from './CoverChangeRow';
 import { FundsChange } from './FundsChange';
+import { FundsPreview } from './FundsPreview';
 import { ScopeControl } from './ScopeControl';
 import { useSaveCovers } from './use-save-covers';
-
-const PRESETS = [10, 20, 25, 50, 100].map((value) => ({ value, label: `${value}%` }));
 
 export function BulkCoverEditor({ summary }: { summary: AccountSummary }) {
   const { isExample } = useApp();
   const [scope, setScope] = useState(() => getDefaultScope(summary.positions));
   const fields = useCoverRatioFields();
   const { ratio } = fields;
-  const isPreset = PRESETS.some(({ value }) => value === fields.coverPercent);
+  const isPreset = COVER_PRESETS.some(({ value }) => value === fields.coverPercent);
   const guard = useDiscardGuard(ratio !== null && !isPreset && !isExample);
   const { saveChanges, isSaving } = useSaveCovers(guard.closeEditor);
 
@@ -61,6 +62,7 @@ export function BulkCoverEditor({ summary }: { summary: AccountSummary }) {
       header={
         <Stack gap={spacing.md}>
           <FiguresNotice />
+          <FundsPreview before={summary.funds} after={proposal?.fundsAfter} />
           <Stack>
             <ScopeControl positions={summary.positions} scope={scope} onChange={setScope} />
             <FieldGroup error={fields.error}>
@@ -69,12 +71,14 @@ export function BulkCoverEditor({ summary }: { summary: AccountSummary }) {
             </FieldGroup>
             <SegmentedControl
               label="Cover presets"
-              options={PRESETS}
+              options={COVER_PRESETS}
               value={fields.coverPercent}
               onChange={fields.setCoverPercent}
             />
           </Stack>
-          <FundsChange before={summary.funds} after={proposal?.fundsAfter ?? summary.funds} />
+          <View>
+            <FundsChange before={summary.funds} after={proposal?.fundsAfter ?? summary.funds} />
+          </View>
           <BulkCoverNotes proposal={proposal} skipped={skipped} />
           {eligible.length > 0 && <SectionHeader title={proposal ? 'New cover' : 'Cover now'} />}
         </Stack>

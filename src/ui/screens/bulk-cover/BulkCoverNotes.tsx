@@ -23,7 +23,7 @@ export function BulkCoverNotes({ proposal, skipped }: BulkCoverNotesProps) {
       )}
       {raisedCount > 0 && (
         <Text variant="small" tone="muted">
-          {`${formatCount(raisedCount, 'position is', 'positions are')} raised to the margin that IG already holds.`}
+          {`${formatCount(raisedCount, 'position is', 'positions are')} raised to IG’s margin.`}
         </Text>
       )}
       {skipped.length > 0 && (

@@ -1,7 +1,8 @@
+import { equal } from 'dinero.js';
 import { memo } from 'react';
 import type { CoverValuation } from '../../../domain/cover/cover-valuation';
 import type { PositionValuation } from '../../../domain/valuation/position-valuation';
-import { formatMoney } from '../../../format/money';
+import { formatMoney, formatShortMoney, formatTrimmedMoney } from '../../../format/money';
 import { formatPositionDeal } from '../../../format/position-text';
 import { formatCoverPercent } from '../../../format/ratios';
 import { Row } from '../../components/Row';
@@ -15,11 +16,15 @@ export interface CoverChangeItem {
   isRaisedToMargin?: boolean;
 }
 
-function formatDetail({ before, after, isRaisedToMargin }: CoverChangeItem): string {
-  const ratios = (after ?? before)?.ratios;
+function formatDetail({ valuation, before, after, isRaisedToMargin }: CoverChangeItem): string {
+  if (!after) {
+    const { notional } = valuation;
+    return notional.isKnown ? `${formatShortMoney(notional.value)} exposure` : '';
+  }
+  if (before && equal(before.amount, after.amount)) return 'No change';
   const parts = [
-    isRaisedToMargin ? 'IG’s margin' : ratios && formatCoverPercent(ratios.coverPercent),
-    after && before && `was ${formatMoney(before.effectiveAmount)}`,
+    isRaisedToMargin ? 'At margin' : after.ratios && formatCoverPercent(after.ratios.coverPercent),
+    before && `was ${formatTrimmedMoney(before.effectiveAmount)}`,
   ];
   return parts.filter(Boolean).join(' · ');
 }

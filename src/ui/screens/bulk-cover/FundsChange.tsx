@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import type { FreeFunds } from '../../../domain/cover/free-funds';
 import { formatMoney } from '../../../format/money';
 import { ChangeRow } from '../../components/ChangeRow';
@@ -7,15 +6,10 @@ function formatShortfall({ shortfall }: FreeFunds): string {
   return shortfall ? formatMoney(shortfall.amount) : 'None';
 }
 
+/** The rows for the shortfall, if there is one before or after, and for the total set aside. */
 export function FundsChange({ before, after }: { before: FreeFunds; after: FreeFunds }) {
   return (
-    <View>
-      <ChangeRow
-        label="Free to trade"
-        before={formatMoney(before.freeFunds)}
-        after={formatMoney(after.freeFunds)}
-        afterTone={after.shortfall ? 'text' : 'accent'}
-      />
+    <>
       {(before.shortfall || after.shortfall) && (
         <ChangeRow
           label="Shortfall"
@@ -29,6 +23,6 @@ export function FundsChange({ before, after }: { before: FreeFunds; after: FreeF
         before={formatMoney(before.totalCover)}
         after={formatMoney(after.totalCover)}
       />
-    </View>
+    </>
   );
 }

@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { proposeCoverReduction } from '../../../domain/cover/bulk-cover';
+import { formatMoney } from '../../../format/money';
 import { formatPercent } from '../../../format/ratios';
 import { formatCount } from '../../../format/text';
 import { spacing } from '../../../theme/layout';
+import { ChangeRow } from '../../components/ChangeRow';
 import { HeroFigure } from '../../components/HeroFigure';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
@@ -55,7 +58,14 @@ export function ReduceCoversScreen({ navigation }: ScreenProps<'ReduceCovers'>) 
             major={percentText}
             caption="The least that ends your shortfall. Your positions and your risk at IG stay the same."
           />
-          <FundsChange before={summary.funds} after={fundsAfter} />
+          <View>
+            <FundsChange before={summary.funds} after={fundsAfter} />
+            <ChangeRow
+              label="Free to trade"
+              before={formatMoney(summary.funds.freeFunds)}
+              after={formatMoney(fundsAfter.freeFunds)}
+            />
+          </View>
           {belowMarginCount > 0 && (
             <Text variant="small" tone="muted">
               {`${formatCount(belowMarginCount, 'cover')} will be below the margin that IG still holds.`}

@@ -31,7 +31,7 @@ export function ScopeControl({ positions, scope, onChange }: ScopeControlProps) 
       <Text variant="small" tone="muted">
         {scope === 'all' && coveredCount > 0
           ? `This replaces the cover on ${formatCount(coveredCount, 'position')}.`
-          : 'Keep the same share of each position’s exposure behind it.'}
+          : 'Choose how much of each exposure to set aside.'}
       </Text>
     </>
   );

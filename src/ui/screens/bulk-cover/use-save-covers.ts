@@ -1,27 +1,19 @@
 import type { ProposedCover } from '../../../domain/cover/bulk-cover';
 import { saveCovers } from '../../../state/covers';
-import { useShowToast } from '../../components/ToastProvider';
 import { useApp } from '../../hooks/use-app';
 import { useSave } from '../../hooks/use-save';
 
 /** Saves many covers at once, calls `onSaved`, and offers Undo in a toast. */
 export function useSaveCovers(onSaved: () => void) {
   const app = useApp();
-  const showToast = useShowToast();
-  const { save, isSaving } = useSave();
+  const { saveWithUndo, isSaving } = useSave();
 
   function saveChanges(changes: readonly ProposedCover[], message: string): void {
     const covers = changes.map(({ valuation, after }) => ({
       dealId: valuation.position.dealId,
       amount: after.amount,
     }));
-    save(
-      () => saveCovers(app, covers),
-      (undo) => {
-        onSaved();
-        showToast({ message, action: { label: 'Undo', onPress: () => save(undo) } });
-      },
-    );
+    saveWithUndo(() => saveCovers(app, covers), message, onSaved);
   }
 
   return { saveChanges, isSaving };

@@ -24,9 +24,12 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
     Exposure:
       'The full value of a position at the current price. £4 a point at 10,000 is £40,000, so a 1% move makes or loses £400.',
     Leverage: 'Exposure divided by cover. 25% cover is 4× leverage, and 100% cover is 1×.',
-    'Cover ends at': 'The price at which the loss from your opening price equals your cover.',
+    'Cover ends at':
+      'The price at which the loss from your opening price equals your cover. “Covered to zero” means that even a fall to zero would lose no more.',
     'Capped cover':
       'Cover counts only up to the position’s exposure. If exposure falls below your amount, the rest is free until it rises again.',
+    Premium:
+      'The price of an option. It is not the option’s exposure, so cover on an option is an amount only.',
     'Released cover': 'When a position closes, its cover stops being set aside.',
     'Partial close':
       'Closing part of a position. Its cover stays the same amount until you change it.',
@@ -41,8 +44,10 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
     'Equity used':
       'IG’s own figure, which is margin level upside down: margin divided by equity. 100% is a margin call and 200% is close-out.',
     'Margin call':
-      'When your margin level falls to 100%, so equity no longer exceeds margin. IG asks you to deposit or close positions.',
+      'When your margin level falls to 100%, so equity no longer exceeds margin. IG asks you to deposit or close positions, and may close them itself from here.',
     'Close-out': 'When your margin level falls to 50%. IG starts closing your positions.',
+    'Your levels':
+      'The app uses IG’s retail levels, 100% and 50%. If IG has given you others, change them in Account.',
     Hedge:
       'A buy and a sell in the same market. IG may hold less margin for the pair than for each alone.',
   },
@@ -55,6 +60,7 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
       'The tick is now. Grey is the room you have, amber is a margin call and red is close-out.',
     '100%+':
       'Alone, this market would have to more than double, or it can’t get there even by falling to zero.',
+    'Near close-out': 'A close-out distance under 5%, or the figure you set for alerts.',
     'Cover is not ring-fenced':
       'IG calls and closes your account as a whole. One position’s loss can use up the cover behind the others, and changing cover changes no distance.',
     'Closing order':
@@ -67,16 +73,20 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
     Stop: 'An order to close a position at a worse price, to limit the loss. Distances ignore it, because the price can gap past it.',
     'Guaranteed stop':
       'A stop that fills at exactly its level, even in a gap. IG charges a premium if it is triggered.',
-    'Take-profit': 'An order to close a position at a better price. IG calls it a limit.',
+    'Take profit': 'An order to close a position at a better price. IG calls it a limit.',
     Gap: 'A jump from one price to another with no trading between, often overnight or on news.',
     'Pending order':
       'An order waiting at IG to open a position when the market reaches its level. The position will need margin.',
+    'Free after they all open':
+      'Free to trade, less the margin that your pending orders will need. Any cover you add comes on top.',
   },
   stress: {
     'Stress test':
       'What your account would look like after a price move. It is arithmetic, not a forecast, and exchange rates stay fixed.',
     Scenario:
       'Moves in several markets at once: a day from history, or your own. Markets it doesn’t name stay unmoved.',
+    'FX pair':
+      'The price of one currency in another, such as GBP/USD. A move in a currency moves every pair that includes it.',
     'Asset class':
       'A group of markets that a scenario moves together, such as indices or shares. A market’s own move overrides its class.',
     'Assumed move':
@@ -84,6 +94,8 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
     'Orders fill': 'Pending orders that the move passes open at their level and need margin.',
     'Stops hold':
       'Ordinary stops fill at exactly their level. That is the best case: in a gap they fill at a worse price.',
+    'Margin call on the way':
+      'The account would pass through a margin call before the move ends, even if a stop or take profit then lifts it out.',
     'At risk':
       'A position whose loss would exceed its cover. On margin call, every open position is at risk.',
     'Deposit needed':
@@ -96,7 +108,7 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
     Matched:
       'A new position has the plan’s market, direction and size, so the plan’s amount became its cover.',
     'Buy and sell':
-      'A buy gains when the price rises, and a sell when it falls. You buy at the offer and sell at the bid.',
+      'A buy, or long, gains when the price rises. A sell, or short, gains when it falls. You buy at the offer and sell at the bid.',
     'Spread bet and CFD':
       'Two ways to trade a price on margin without owning the asset. IG keeps them in separate accounts, and so does this app.',
   },
@@ -108,16 +120,18 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
     'Blended rate':
       'An estimate from one charge that IG made for several markets together. It never replaces a rate you entered.',
     'Admin fee': 'IG’s own part of overnight funding, which it lists separately for some markets.',
-    Borrow: 'A daily charge for borrowing a share that you have sold short.',
-    Commission: 'A charge for opening or closing a share CFD. It is not in the cost per day.',
-    'Cost per day':
-      'Your funding, admin fees and borrow over the last 30 days, less any credits, as a daily average.',
+    'Borrowing fee': 'A daily charge for borrowing a share that you have sold short.',
+    Commission: 'A charge for opening or closing a share CFD. It is not in the cost a day.',
+    'Stop premium':
+      'What IG charges when a guaranteed stop is triggered. It is not in the cost a day.',
+    'Cost a day':
+      'Your funding, admin fees and borrowing fees over the last 30 days, less any credits, as a daily average.',
     'Dated contract':
       'A future or forward with an expiry date. It has no overnight funding, because the cost is in its price. A daily bet has funding instead.',
     Unclassified: 'An entry in IG’s history that the app doesn’t recognise. No total includes it.',
   },
   data: {
-    Stale:
+    'Stale, or out of date':
       'The figures could not be refreshed, so they are from the time shown. Prices may have moved since.',
     'Estimate (≈)':
       'A figure that rests on an unknown margin, or on a price that isn’t live: the last one seen, one you typed or your opening price.',

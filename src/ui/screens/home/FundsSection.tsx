@@ -1,37 +1,17 @@
 import { isNegative, isPositive } from 'dinero.js';
 import { StyleSheet, View } from 'react-native';
 import type { AccountSummary } from '../../../domain/account-summary';
-import { splitEquity } from '../../../domain/cover/equity-split';
-import type { FreeFunds } from '../../../domain/cover/free-funds';
 import { negateMoney } from '../../../domain/money';
 import { formatMoney, formatMoneyParts, formatSignedMoney } from '../../../format/money';
 import { spacing } from '../../../theme/layout';
 import { HeroFigure } from '../../components/HeroFigure';
 import { LegendRow } from '../../components/LegendRow';
 import { Stack } from '../../components/Stack';
-import { StackedBar } from '../../components/StackedBar';
 import { ExplainButton } from '../../shared/ExplainButton';
+import { FundsBar } from '../../shared/FundsBar';
 import { getProfitLossTone } from '../../shared/position-row-content';
 
 const PHRASE_BY_CAUSE = { cover: 'short: too much is set aside', marginCall: 'short of margin' };
-
-function FundsBar({ funds }: { funds: FreeFunds }) {
-  const { cover, margin, free, shortfall } = splitEquity(funds);
-  const remainder = funds.shortfall
-    ? `${formatMoney(funds.shortfall.amount)} short`
-    : `${formatMoney(funds.freeFunds)} free`;
-  return (
-    <StackedBar
-      segments={[
-        { value: cover, color: 'cover' },
-        { value: margin, color: 'neutral' },
-        { value: free, color: 'accent' },
-        { value: shortfall, color: 'loss' },
-      ]}
-      spokenSummary={`Your equity: ${formatMoney(funds.totalCover)} set aside, ${formatMoney(funds.uncoveredMargin)} other margin, ${remainder}`}
-    />
-  );
-}
 
 export function FundsSection({ summary: { funds, valuation } }: { summary: AccountSummary }) {
   const { shortfall } = funds;

@@ -36,7 +36,7 @@ function Totals({ summary: { exposure, funds, valuation } }: { summary: AccountS
       </StatGroup>
       {!exposure.isComplete && (
         <Text variant="caption" tone="muted">
-          Your real exposure is higher: not every position could be valued.
+          Exposure may be higher: not all positions are valued.
         </Text>
       )}
     </Stack>

@@ -41,7 +41,12 @@ function PositionList({ summary }: { summary: AccountSummary }) {
           <SortControl sortKey={sortKey} onChange={setSortKey} />
         </>
       }
-      listFooter={<ExplainButton topic="cover" label="What are cover and exposure?" />}
+      listFooter={
+        <>
+          <ExplainButton topic="distances" label="About distances" />
+          <ExplainButton topic="cover" label="About cover and exposure" />
+        </>
+      }
     />
   );
 }

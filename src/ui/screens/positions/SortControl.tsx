@@ -8,7 +8,6 @@ import { Chip, ChipGroup } from '../../components/Chip';
 import { LinkButton } from '../../components/LinkButton';
 import { SplitLine } from '../../components/SplitLine';
 import { Text } from '../../components/Text';
-import { ExplainButton } from '../../shared/ExplainButton';
 
 const LABELS_BY_SORT_KEY: Record<PositionSortKey, { short: string; full: string }> = {
   closeOut: { short: 'Close-out', full: 'Nearest close-out' },
@@ -33,12 +32,9 @@ export function SortControl({ sortKey, onChange }: SortControlProps) {
       <SplitLine
         isStartWrappable
         start={
-          <View style={styles.caption}>
-            <Text variant="small" tone="muted" style={styles.captionText}>
-              {sortKey === 'closeOut' ? 'If only that market moves' : 'Close-out if it moves alone'}
-            </Text>
-            <ExplainButton topic="distances" />
-          </View>
+          <Text variant="small" tone="muted">
+            {sortKey === 'closeOut' ? 'If only that market moves' : 'Close-out if it moves alone'}
+          </Text>
         }
         end={
           <LinkButton
@@ -73,8 +69,5 @@ export function SortControl({ sortKey, onChange }: SortControlProps) {
 
 const styles = StyleSheet.create({
   control: { paddingTop: spacing.xs },
-  caption: { flexDirection: 'row', alignItems: 'center' },
-  // The button's touch target is wider than its icon, and the text may use the spare width.
-  captionText: { flexShrink: 1, marginRight: -spacing.xs, pointerEvents: 'none' },
   options: { paddingBottom: spacing.sm },
 });

@@ -8,9 +8,8 @@ import type { PositionValuation } from '../../../../domain/valuation/position-va
 import { formatCoverPercent, formatPercent } from '../../../../format/ratios';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Slider } from '../../../components/Slider';
+import { COVER_PRESETS } from '../../../shared/cover-presets';
 import type { CoverEditor } from './use-cover-editor';
-
-const PRESETS = [10, 20, 25, 50, 100].map((value) => ({ value, label: formatPercent(value) }));
 
 /** Sets the cover percentage without the keyboard. */
 export function CoverPicker({
@@ -50,7 +49,7 @@ export function CoverPicker({
       />
       <SegmentedControl
         label="Cover presets"
-        options={PRESETS}
+        options={COVER_PRESETS}
         value={source?.field === 'coverPercent' ? Number(source.text) : null}
         onChange={setPercent}
       />

@@ -3,9 +3,8 @@ import { Keyboard } from 'react-native';
 import type { PositionSummary } from '../../../../domain/account-summary';
 import type { CoverValuation } from '../../../../domain/cover/cover-valuation';
 import { formatTrimmedMoney } from '../../../../format/money';
-import { removeCover, saveCovers, type Undo } from '../../../../state/covers';
+import { removeCover, saveCovers } from '../../../../state/covers';
 import { useExampleControls } from '../../../app/example-context';
-import { useShowToast } from '../../../components/ToastProvider';
 import { useApp } from '../../../hooks/use-app';
 import { useLinkedFields } from '../../../hooks/use-linked-fields';
 import { useSave } from '../../../hooks/use-save';
@@ -23,9 +22,8 @@ export interface CoverEditor extends Editor {
 export function useCoverEditor(position: PositionSummary, isInitiallyOpen: boolean): CoverEditor {
   const { dealId, valuation, cover: savedCover } = position;
   const app = useApp();
-  const showToast = useShowToast();
   const { leaveExample } = useExampleControls();
-  const { save, isSaving } = useSave();
+  const { saveWithUndo, isSaving } = useSave();
   const fields = useLinkedFields<CoverField>();
   const { source } = fields;
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
@@ -39,13 +37,6 @@ export function useCoverEditor(position: PositionSummary, isInitiallyOpen: boole
     setIsOpen(false);
   }
 
-  function saveWithUndo(write: () => Promise<Undo>, message: string) {
-    save(write, (undo) => {
-      close();
-      showToast({ message, action: { label: 'Undo', onPress: () => save(undo) } });
-    });
-  }
-
   function submit() {
     if (!source && savedCover) return close();
     const nextSource = source ?? { field: 'amount', text: '' };
@@ -56,12 +47,13 @@ export function useCoverEditor(position: PositionSummary, isInitiallyOpen: boole
     saveWithUndo(
       () => saveCovers(app, [{ dealId, amount }]),
       `${formatTrimmedMoney(amount)} set aside`,
+      close,
     );
   }
 
   function remove() {
     if (app.isExample) leaveExample('connect');
-    else saveWithUndo(() => removeCover(app, dealId), 'Cover removed');
+    else saveWithUndo(() => removeCover(app, dealId), 'Cover removed', close);
   }
 
   const cover = source ? typedCover : savedCover;

@@ -1,0 +1,23 @@
+import { isPositive } from 'dinero.js';
+import type { FreeFunds } from '../../../domain/cover/free-funds';
+import { formatMoney, formatMoneyParts } from '../../../format/money';
+import { HeroFigure } from '../../components/HeroFigure';
+import { Stack } from '../../components/Stack';
+import { FundsBar } from '../../shared/FundsBar';
+
+/** `after` is undefined until a cover level is chosen. */
+export function FundsPreview({ before, after }: { before: FreeFunds; after?: FreeFunds }) {
+  const funds = after ?? before;
+  return (
+    <Stack>
+      <HeroFigure
+        label={
+          after ? `Free to trade, from ${formatMoney(before.freeFunds)} to` : 'Free to trade now'
+        }
+        {...formatMoneyParts(funds.freeFunds)}
+        tone={isPositive(funds.freeFunds) ? 'accent' : 'text'}
+      />
+      <FundsBar funds={funds} />
+    </Stack>
+  );
+}
