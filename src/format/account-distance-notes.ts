@@ -4,7 +4,7 @@ import type { LeftOutDeals } from '../domain/risk/projection-model';
 import { formatAccountDistance, formatDistancePercent } from './distance-text';
 import { formatCount, formatNameList } from './text';
 
-export interface DistanceNote {
+interface DistanceNote {
   text: string;
   /** The real distance may be shorter than the one shown. */
   isWarning: boolean;

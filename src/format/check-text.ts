@@ -5,7 +5,7 @@ import type { PositionValuation } from '../domain/valuation/position-valuation';
 import { formatMoney, formatTrimmedMoney } from './money';
 import { formatCount, formatNameList, selectNoun } from './text';
 
-export interface CheckText {
+interface CheckText {
   status: 'success' | 'info' | 'warning' | 'danger';
   label: string;
   detail: string;

@@ -5,7 +5,7 @@ import { formatUnknownReason } from './sources';
 
 export type ThresholdName = keyof ByThreshold<unknown>;
 
-export interface DistanceText {
+interface DistanceText {
   /** "12.5%", "On call now", "Unknown" */
   figure: string;
   /** Explains `figure`: "move to a margin call", "No price from IG". */

@@ -2,7 +2,7 @@ import { convertMoneyToNumber } from '../money';
 import type { FreeFunds } from './free-funds';
 
 /** The segments of Home's bar, in major units. None is negative. */
-export interface EquitySplit {
+interface EquitySplit {
   cover: number;
   margin: number;
   free: number;

@@ -15,8 +15,8 @@ export function CoverOffer({ summary }: { summary: AccountSummary }) {
   return (
     <Banner
       status="info"
-      title="Put money behind your positions"
-      message="Nothing is set aside yet, so only IG’s margin is taken out of what’s free."
+      title="Nothing is set aside yet"
+      message="Put money behind your positions to see what’s really free."
       action={{ label: 'Set all cover', onPress: () => navigation.navigate('SetAllCover') }}
     />
   );

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { isNegative, isPositive } from 'dinero.js';
 import { StyleSheet, View } from 'react-native';
 import type { AccountSummary } from '../../../domain/account-summary';
@@ -6,6 +7,7 @@ import { formatMoney, formatMoneyParts, formatSignedMoney } from '../../../forma
 import { spacing } from '../../../theme/layout';
 import { HeroFigure } from '../../components/HeroFigure';
 import { LegendRow } from '../../components/LegendRow';
+import { LinkButton } from '../../components/LinkButton';
 import { Stack } from '../../components/Stack';
 import { ExplainButton } from '../../shared/ExplainButton';
 import { FundsBar } from '../../shared/FundsBar';
@@ -14,6 +16,7 @@ import { getProfitLossTone } from '../../shared/position-row-content';
 const PHRASE_BY_CAUSE = { cover: 'short: too much is set aside', marginCall: 'short of margin' };
 
 export function FundsSection({ summary: { funds, valuation } }: { summary: AccountSummary }) {
+  const navigation = useNavigation();
   const { shortfall } = funds;
   const { profitLoss } = valuation;
   return (
@@ -50,6 +53,9 @@ export function FundsSection({ summary: { funds, valuation } }: { summary: Accou
           color="neutral"
           value={formatMoney(negateMoney(funds.uncoveredMargin))}
         />
+        {shortfall?.cause === 'cover' && (
+          <LinkButton label="Reduce cover" onPress={() => navigation.navigate('ReduceCovers')} />
+        )}
       </View>
     </Stack>
   );

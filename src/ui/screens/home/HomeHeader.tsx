@@ -2,8 +2,8 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 import { selectCanRefresh, selectIsConnected, selectIsStale } from '../../../state/app-state';
 import { refreshAccount } from '../../../state/sync/sync-account';
+import { spacing } from '../../../theme/layout';
 import { IconButton } from '../../components/IconButton';
-import { SplitLine } from '../../components/SplitLine';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
 import { useApp, useAppState } from '../../hooks/use-app';
@@ -23,6 +23,7 @@ function SyncStatus() {
           variant="small"
           tone={isStale ? 'warning' : 'muted'}
           weight={isStale ? 'medium' : 'regular'}
+          align="right"
           style={styles.time}
         >
           {isStale ? `Stale since ${syncTime}` : `Updated ${syncTime}`}
@@ -43,11 +44,24 @@ function SyncStatus() {
 export function HomeHeader() {
   const isConnected = useAppState(selectIsConnected);
   if (!isConnected) return <TabHeader title="Home" />;
-  return <SplitLine start={<AccountChip />} end={<SyncStatus />} />;
+  return (
+    <View style={styles.header}>
+      <AccountChip />
+      <SyncStatus />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  status: { flexDirection: 'row', alignItems: 'center' },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  // A fixed basis makes a longer status wrap its text instead of moving below the chip.
+  status: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   // The button's touch target is wider than its icon, and the text may use the spare width.
-  time: { flexShrink: 1, marginRight: -12, pointerEvents: 'none' },
+  time: { flexShrink: 1, marginRight: -spacing.md, pointerEvents: 'none' },
 });

@@ -14,7 +14,7 @@ import { FundsSection } from './FundsSection';
 import { HomeHeader } from './HomeHeader';
 import { MarginCallBanner } from './MarginCallBanner';
 import { MarginRows } from './MarginRows';
-import { NoPositions } from './NoPositions';
+import { NoPositionsSection } from './NoPositionsSection';
 import { NoticeBanners } from './NoticeBanners';
 import { OrdersSection } from './OrdersSection';
 
@@ -28,8 +28,8 @@ function HomeFigures({ summary }: { summary: AccountSummary }) {
       <NoticeBanners currency={account.currency} />
       <FundsSection summary={summary} />
       <CoverOffer summary={summary} />
-      <Stack gap={spacing.lg}>
-        {hasDeals ? <DistanceSection risk={summary.risk} /> : <NoPositions />}
+      <Stack gap={hasDeals ? spacing.md : 0}>
+        {hasDeals ? <DistanceSection risk={summary.risk} /> : <NoPositionsSection />}
         <MarginRows summary={summary} />
       </Stack>
       <ClosestPositions summary={summary} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { NavigationRow } from '../../components/NavigationRow';
 import { SectionHeader } from '../../components/SectionHeader';
 
-export function NoPositions() {
+export function NoPositionsSection() {
   const navigation = useNavigation();
   return (
     <View>
