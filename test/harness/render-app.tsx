@@ -39,7 +39,8 @@ export async function press(name) {
 }
 
 export async function openTab(name) {
-  fireEvent.press(await screen.findByLabelText(`${name} tab`));
+  const tab = await screen.findByLabelText(`${name} tab`);
+  await act(async () => fireEvent.press(tab));
 }
 
 export async function pullToRefresh() {
