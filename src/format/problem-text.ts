@@ -48,7 +48,7 @@ const TEXT_BY_KIND: Record<ProblemKind, ProblemText> = {
   },
   accountLocked: {
     title: 'IG has locked your login',
-    remedy: 'There were too many failed attempts. Wait 15 minutes, or reset your password at IG.',
+    remedy: 'There were too many failed attempts. Try again later, or reset your password at IG.',
   },
   accountSuspended: {
     title: 'IG isn’t letting this account sign in',

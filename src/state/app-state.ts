@@ -34,6 +34,8 @@ export interface AccountSelection {
 /** Longer than the longest interval between two timed syncs plus the request timeout. */
 const MAX_FRESH_AGE_MS = 1.5 * MINUTE_MS;
 
+export const ALLOWANCE_PAUSE_MS = MINUTE_MS;
+
 export function getSelection({ connection }: StoredData): AccountSelection | null {
   const account = connection?.accounts.find((a) => a.accountId === connection.selectedAccountId);
   if (!connection || !account) return null;
@@ -63,8 +65,10 @@ export function selectIsStale(state: AppState): boolean {
   return state.problem !== null || Math.abs(state.now - syncedAt) > MAX_FRESH_AGE_MS;
 }
 
-export function selectPauseSeconds({ now, pausedUntil }: AppState): number {
-  return Math.max(0, Math.ceil((pausedUntil - now) / 1000));
+export function selectPauseSeconds(state: Pick<AppState, 'now' | 'pausedUntil'>): number {
+  const remainingMs = state.pausedUntil - state.now;
+  // A longer remainder means that the device's clock was set back during the pause.
+  return remainingMs > 0 && remainingMs <= ALLOWANCE_PAUSE_MS ? Math.ceil(remainingMs / 1000) : 0;
 }
 
 /** For dates on screens, which would otherwise render every second. */

@@ -24,6 +24,8 @@ export interface AppStore {
   /** Replaced on connect and disconnect. */
   link: BrokerLink;
   runExclusiveWrite: <T>(write: () => Promise<T>) => Promise<T>;
+  /** A connection change writes to the credential store and the database, so two must not overlap. */
+  runExclusiveConnectionChange: (change: () => Promise<void>) => Promise<void>;
 }
 
 export function createAppStore(services: Services, { isExample = false } = {}): AppStore {
@@ -43,6 +45,7 @@ export function createAppStore(services: Services, { isExample = false } = {}): 
     summaryCache: createSummaryCache(services.fxRates),
     link: createBrokerLink(),
     runExclusiveWrite: limitConcurrency(1),
+    runExclusiveConnectionChange: limitConcurrency(1),
   };
 }
 

@@ -12,9 +12,10 @@ export interface TransactionDownload {
 
 export interface SyncProgress {
   runningSync: Promise<void> | null;
-  /** Includes epics that IG did not know, so that they are not requested on every sync. */
-  requestedEpics: Set<string>;
-  marketDetailsFetchedAt: Timestamp;
+  /** The epics held at the last sync, including those that IG has no details for. */
+  heldEpics: Set<string>;
+  /** Null before the first request for details and after a failed one. */
+  marketDetailsFetchedAt: Timestamp | null;
   transactionDownload: TransactionDownload | null;
   transactionRetryAt: Timestamp;
 }
@@ -51,8 +52,8 @@ export function closeBrokerLink(link: BrokerLink): void {
 export function getSyncProgress(link: BrokerLink, accountKey: AccountKey): SyncProgress {
   const progress = link.progressByAccountKey.get(accountKey) ?? {
     runningSync: null,
-    requestedEpics: new Set(),
-    marketDetailsFetchedAt: 0,
+    heldEpics: new Set(),
+    marketDetailsFetchedAt: null,
     transactionDownload: null,
     transactionRetryAt: 0,
   };

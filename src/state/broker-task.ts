@@ -1,16 +1,15 @@
 import { convertToProblem, needsUserAction, ProblemError } from '../domain/problem';
-import { MINUTE_MS } from '../domain/time';
 import type { BrokerSession } from '../services';
+import { ALLOWANCE_PAUSE_MS, selectPauseSeconds } from './app-state';
 import type { AppStore } from './app-store';
 import type { BrokerLink } from './broker-link';
 import { assertLinkIsOpen, getSession } from './sign-in';
 
-const ALLOWANCE_PAUSE_MS = MINUTE_MS;
-
 type BrokerTask<T> = (session: BrokerSession) => Promise<T>;
 
 export function isPaused({ state, services }: AppStore): boolean {
-  return services.clock.getTime() < state.getState().pausedUntil;
+  const { pausedUntil } = state.getState();
+  return selectPauseSeconds({ now: services.clock.getTime(), pausedUntil }) > 0;
 }
 
 export function startPause({ state, services }: AppStore): void {
@@ -25,11 +24,16 @@ function assertRequestsAreAllowed(app: AppStore, link: BrokerLink): void {
   if (problem && needsUserAction(problem)) throw new ProblemError(problem.kind, problem.errorCode);
 }
 
-/** A pause or a refusal applies to every request, whichever task met it. */
-function recordBlockingProblem(app: AppStore, error: unknown): void {
+/**
+ * A pause or a failure to sign in applies to every task, whichever one met it. Other refusals may
+ * concern one account or endpoint only, so they are left to the task's caller.
+ */
+function recordBlockingProblem(app: AppStore, link: BrokerLink, error: unknown): void {
   const problem = convertToProblem(error);
-  if (problem.kind === 'rateLimited') startPause(app);
-  if (problem.kind === 'rateLimited' || needsUserAction(problem)) app.state.setState({ problem });
+  const isRateLimited = problem.kind === 'rateLimited';
+  const isSignInBlocked = link.session === null && needsUserAction(problem);
+  if (isRateLimited) startPause(app);
+  if (isRateLimited || isSignInBlocked) app.state.setState({ problem });
 }
 
 /**
@@ -43,7 +47,7 @@ export function runBrokerTask<T>(
   task: BrokerTask<T>,
 ): Promise<T> {
   async function attemptTask(canSignInAgain: boolean): Promise<T> {
-    const session = await getSession(app.services, link);
+    const session = await getSession(app, link);
     try {
       await session.selectAccount(accountId);
       assertLinkIsOpen(link);
@@ -66,7 +70,7 @@ export function runBrokerTask<T>(
       return result;
     } catch (error) {
       assertLinkIsOpen(link);
-      recordBlockingProblem(app, error);
+      recordBlockingProblem(app, link, error);
       throw error;
     }
   });

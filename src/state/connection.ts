@@ -1,4 +1,4 @@
-import { createAccountKey, type Account } from '../domain/account';
+import { createAccountKey, type Environment } from '../domain/account';
 import { convertToProblem, needsUserAction, ProblemError } from '../domain/problem';
 import {
   EMPTY_BROKER_DATA,
@@ -8,15 +8,20 @@ import {
 } from '../domain/stored-data';
 import type { BrokerSession, Credentials } from '../services';
 import { commitData, type AppStore } from './app-store';
-import { closeBrokerLink, createBrokerLink } from './broker-link';
+import { closeBrokerLink, createBrokerLink, type BrokerLink } from './broker-link';
 import { isPaused, startPause } from './broker-task';
-import { signIn, throwCredentialStoreFailure, unlockDevice } from './sign-in';
+import { assertLinkIsOpen, signIn, throwCredentialStoreFailure, unlockDevice } from './sign-in';
 import { syncAccount } from './sync/sync-account';
 
 function replaceLink(app: AppStore, session: BrokerSession | null): void {
-  closeBrokerLink(app.link);
   app.link = createBrokerLink(session);
-  app.state.setState({ isSyncing: false, problem: null, chargesProblem: null });
+  // A stored connection without a new session is what a failed connect or disconnect leaves.
+  const isLoginMissing = session === null && app.state.getState().data.connection !== null;
+  app.state.setState({
+    isSyncing: false,
+    problem: isLoginMissing ? { kind: 'credentialsMissing', errorCode: null } : null,
+    chargesProblem: null,
+  });
 }
 
 /** Sets `connection` and deletes the broker data of every account that is not part of it. */
@@ -33,44 +38,65 @@ function replaceConnection(data: StoredData, connection: Connection | null): Sto
   return { ...data, hasSeenWelcome: true, connection, accounts: Object.fromEntries(accounts) };
 }
 
-async function openSession(app: AppStore, credentials: Credentials) {
-  try {
-    const session = await signIn(app.services, credentials);
-    const accounts = (await session.getAccounts()).map((listing) => listing.account);
-    if (accounts.length === 0) throw new ProblemError('noSupportedAccount');
-    return { session, accounts };
-  } catch (error) {
-    if (convertToProblem(error).kind === 'rateLimited') startPause(app);
-    throw error;
-  }
+async function fetchConnection(
+  session: BrokerSession,
+  environment: Environment,
+): Promise<Connection> {
+  const accounts = (await session.getAccounts()).map((listing) => listing.account);
+  const [firstAccount] = accounts;
+  if (!firstAccount) throw new ProblemError('noSupportedAccount');
+  const selectedAccountId = accounts.length === 1 ? firstAccount.accountId : null;
+  return { environment, accounts, selectedAccountId };
 }
 
-function findOnlyAccountId(accounts: readonly Account[]): string | null {
-  return accounts.length === 1 ? (accounts[0]?.accountId ?? null) : null;
-}
-
-/** Signs in and stores the credentials. With several accounts, none is selected afterwards. */
-export async function connectBroker(app: AppStore, credentials: Credentials): Promise<void> {
-  if (isPaused(app)) throw new ProblemError('rateLimited');
-  await unlockDevice(app.services, 'Unlock to keep your IG login on this phone');
-  const { session, accounts } = await openSession(app, credentials);
-
+async function storeConnection(
+  app: AppStore,
+  session: BrokerSession,
+  credentials: Credentials,
+  connection: Connection,
+): Promise<void> {
   const { credentialStore } = app.services;
-  const { environment } = credentials;
-  const connection = { environment, accounts, selectedAccountId: findOnlyAccountId(accounts) };
-  // The stored credentials must never belong to another connection than the stored one, even if
-  // the app stops between two of these writes. Otherwise demo figures could be stored as live.
-  await credentialStore.clear().catch(throwCredentialStoreFailure);
+  // The closed link stays in place until both writes end, so that no sync can start.
   closeBrokerLink(app.link);
   try {
-    await commitData(app, (data) => replaceConnection(data, connection));
     await credentialStore.write(credentials).catch(throwCredentialStoreFailure);
+    await commitData(app, (data) => replaceConnection(data, connection));
   } catch (error) {
-    void session.signOut();
+    await credentialStore.clear().catch(() => undefined);
     replaceLink(app, null);
     throw error;
   }
   replaceLink(app, session);
+}
+
+async function openConnection(app: AppStore, replacedLink: BrokerLink, credentials: Credentials) {
+  const session = await signIn(app.services, credentials);
+  try {
+    const connection = await fetchConnection(session, credentials.environment);
+    await app.runExclusiveConnectionChange(() => {
+      assertLinkIsOpen(replacedLink);
+      return storeConnection(app, session, credentials, connection);
+    });
+  } catch (error) {
+    void session.signOut();
+    throw error;
+  }
+}
+
+/**
+ * Signs in and stores the credentials. With several accounts, none is selected afterwards.
+ * Rejects with `disconnected` if the connection is ended or replaced meanwhile.
+ */
+export async function connectBroker(app: AppStore, credentials: Credentials): Promise<void> {
+  if (isPaused(app)) throw new ProblemError('rateLimited');
+  const { link } = app;
+  await unlockDevice(app.services, 'Unlock to keep your IG login on this phone');
+  try {
+    await openConnection(app, link, credentials);
+  } catch (error) {
+    if (convertToProblem(error).kind === 'rateLimited') startPause(app);
+    throw error;
+  }
   void syncAccount(app);
 }
 
@@ -91,20 +117,17 @@ export async function switchAccount(app: AppStore, accountId: string): Promise<v
 }
 
 /** Ends the connection and applies `update`. Both deletions are attempted even if one fails. */
-async function endConnection(app: AppStore, update: (data: StoredData) => StoredData) {
-  // The closed link stays in place until the data is deleted, so that no sync can start.
-  closeBrokerLink(app.link);
-  const results = await Promise.allSettled([
-    app.services.credentialStore.clear().catch(throwCredentialStoreFailure),
-    commitData(app, update),
-  ]);
-  replaceLink(app, null);
-  const failure = results.find((result) => result.status === 'rejected');
-  if (!failure) return;
-  if (app.state.getState().data.connection) {
-    app.state.setState({ problem: { kind: 'credentialsMissing', errorCode: null } });
-  }
-  throw failure.reason;
+function endConnection(app: AppStore, update: (data: StoredData) => StoredData): Promise<void> {
+  return app.runExclusiveConnectionChange(async () => {
+    closeBrokerLink(app.link);
+    const results = await Promise.allSettled([
+      app.services.credentialStore.clear().catch(throwCredentialStoreFailure),
+      commitData(app, update),
+    ]);
+    replaceLink(app, null);
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw failure.reason;
+  });
 }
 
 /** Deletes the credentials, the session and IG's figures. Covers, plans and rates stay. */

@@ -1,8 +1,14 @@
-import { applyCoverEdits, removeCovers, revertCovers } from '../domain/cover/cover-edits';
+import {
+  applyCoverEdits,
+  removeCovers,
+  revertCovers,
+  type CoverRevision,
+} from '../domain/cover/cover-edits';
 import { convertMoneyToDecimal, type Money } from '../domain/money';
-import { EMPTY_ACCOUNT_DATA, type AccountData } from '../domain/stored-data';
+import { ProblemError } from '../domain/problem';
+import type { AccountData } from '../domain/stored-data';
 import { removeNotices } from '../domain/sync/notices';
-import { carryCover, declineRoll } from '../domain/sync/roll-covers';
+import { applyRollChoice } from '../domain/sync/roll-covers';
 import {
   commitAccountData,
   commitSelectedAccount,
@@ -18,12 +24,18 @@ async function commitCoversWithUndo(
   update: (data: AccountData) => AccountData,
 ): Promise<Undo> {
   const accountKey = requireAccountKey(app);
-  let previous = EMPTY_ACCOUNT_DATA;
+  let revision: CoverRevision;
   await commitAccountData(app, accountKey, (data) => {
-    previous = data;
-    return update(data);
+    const edited = update(data);
+    revision = { before: data.covers, after: edited.covers };
+    return edited;
   });
-  return () => commitAccountData(app, accountKey, (data) => revertCovers(data, previous, dealIds));
+  return () =>
+    commitAccountData(app, accountKey, (data) => {
+      // An undo must not bring back a cover after "Erase all data".
+      if (!data.snapshot) throw new ProblemError('disconnected');
+      return revertCovers(data, revision, dealIds);
+    });
 }
 
 /** Saves all of `covers` or none of them. */
@@ -52,13 +64,9 @@ export function resolveRoll(
   closedDealId: string,
   successorDealId: string | null,
 ): Promise<void> {
-  return commitSelectedAccount(app, (data) => {
-    const cover = data.covers.find(({ dealId }) => dealId === closedDealId);
-    if (!cover || cover.releasedAt === null) return data;
-    return successorDealId === null
-      ? declineRoll(data, cover)
-      : carryCover(data, cover, successorDealId, app.services.clock.getTime());
-  });
+  return commitSelectedAccount(app, (data) =>
+    applyRollChoice(data, closedDealId, successorDealId, app.services.clock.getTime()),
+  );
 }
 
 export function dismissNotices(app: AppStore, dealIds: readonly string[]): Promise<void> {

@@ -1,5 +1,6 @@
 import { convertToProblem, needsUserAction, ProblemError } from '../domain/problem';
 import type { BrokerSession, Credentials, Services } from '../services';
+import type { AppStore } from './app-store';
 import type { BrokerLink } from './broker-link';
 
 export async function unlockDevice({ deviceLock }: Services, promptMessage: string): Promise<void> {
@@ -29,17 +30,21 @@ export async function signIn(
   }
 }
 
-async function readCredentials(services: Services): Promise<Credentials> {
+async function readCredentials({ services, state }: AppStore): Promise<Credentials> {
   await unlockDevice(services, 'Unlock to refresh from IG');
   const credentials = await services.credentialStore.read().catch(throwCredentialStoreFailure);
-  if (!credentials) throw new ProblemError('credentialsMissing');
+  // An interrupted connect can leave the other environment's login, which has the same account ids.
+  if (!credentials || credentials.environment !== state.getState().data.connection?.environment) {
+    throw new ProblemError('credentialsMissing');
+  }
   return credentials;
 }
 
 /** Returns the link's session, signing in with the stored credentials if it has none. */
-export async function getSession(services: Services, link: BrokerLink): Promise<BrokerSession> {
+export async function getSession(app: AppStore, link: BrokerLink): Promise<BrokerSession> {
+  const { services } = app;
   if (link.session) return link.session;
-  const credentials = link.unlockedCredentials ?? (await readCredentials(services));
+  const credentials = link.unlockedCredentials ?? (await readCredentials(app));
   assertLinkIsOpen(link);
   link.unlockedCredentials = null;
 

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { indexBy, upsertBy } from '../collections';
 import type { DecimalString } from '../decimal';
 import { ProblemError } from '../problem';
@@ -50,13 +51,23 @@ export function applyCoverEdits(
   return upsertCovers(data, covers);
 }
 
-/** Puts the covers of `dealIds` back as they were in `previous`, and leaves all others alone. */
+/** The covers of an account before and after one edit. */
+export interface CoverRevision {
+  before: readonly Cover[];
+  after: readonly Cover[];
+}
+
+/** Reverses `revision` for `dealIds`, except where a later edit or a sync has changed the cover. */
 export function revertCovers(
   data: AccountData,
-  previous: AccountData,
+  revision: CoverRevision,
   dealIds: readonly string[],
 ): AccountData {
-  const revertedIds = new Set(dealIds);
-  const previousCovers = previous.covers.filter((cover) => revertedIds.has(cover.dealId));
-  return upsertCovers(removeCovers(data, dealIds), previousCovers);
+  const currentByDealId = indexBy(data.covers, (cover) => cover.dealId);
+  const editedByDealId = indexBy(revision.after, (cover) => cover.dealId);
+  const revertedIds = new Set(
+    dealIds.filter((dealId) => dequal(currentByDealId.get(dealId), editedByDealId.get(dealId))),
+  );
+  const previousCovers = revision.before.filter((cover) => revertedIds.has(cover.dealId));
+  return upsertCovers(removeCovers(data, [...revertedIds]), previousCovers);
 }

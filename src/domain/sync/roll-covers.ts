@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import type { Cover } from '../cover/cover';
 import {
   applyCoverEdits,
@@ -5,41 +6,15 @@ import {
   removeCovers,
   upsertCovers,
 } from '../cover/cover-edits';
-import type { Position } from '../deal';
-import { Decimal } from '../decimal';
 import { isDatedContract } from '../market';
 import type { AccountData } from '../stored-data';
-import { DAY_MS, type Timestamp } from '../time';
+import type { Timestamp } from '../time';
 import { addNotices, createReleaseNotice, removeNotices } from './notices';
-
-/** IG can close the expiring position and open the next one in different syncs. */
-const MAX_ROLL_DELAY_MS = DAY_MS;
-
-function isSuccessor(position: Position, cover: Cover, data: AccountData): boolean {
-  const { instrument, direction, size } = position;
-  const covered = cover.position;
-  const isSameDeal =
-    isDatedContract(instrument) &&
-    instrument.expiry !== covered.expiry &&
-    direction === covered.direction &&
-    new Decimal(size).isEqualTo(covered.size);
-  if (!isSameDeal) return false;
-
-  const marketId = data.snapshot?.marketDetails.find(
-    (details) => details.instrument.epic === instrument.epic,
-  )?.marketId;
-  return marketId && covered.marketId
-    ? marketId === covered.marketId
-    : instrument.name === covered.name;
-}
+import { getOpenDealIds } from './release-covers';
+import { findRollCandidateIds, type SyncChanges } from './roll-candidates';
 
 /** Moves a released cover to the position `dealId`, with a notice. */
-export function carryCover(
-  data: AccountData,
-  cover: Cover,
-  dealId: string,
-  now: Timestamp,
-): AccountData {
+function carryCover(data: AccountData, cover: Cover, dealId: string, now: Timestamp): AccountData {
   const { amount } = cover;
   const moved = applyCoverEdits(removeCovers(data, [cover.dealId]), [{ dealId, amount }], now);
   return addNotices(removeNotices(moved, [cover.dealId]), [
@@ -47,48 +22,68 @@ export function carryCover(
   ]);
 }
 
-/** Records that a cover does not carry over, and says that it is released. */
-export function declineRoll(data: AccountData, cover: Cover): AccountData {
-  const declined = upsertCovers(data, [{ ...cover, rollCandidateDealIds: [] }]);
-  return addNotices(declined, [createReleaseNotice(cover)]);
+/** A cover with candidates stays set aside, so it is announced as released only once it has none. */
+function setRollCandidates(data: AccountData, cover: Cover, dealIds: string[]): AccountData {
+  if (dequal(cover.rollCandidateDealIds, dealIds)) return data;
+  const updated = upsertCovers(data, [{ ...cover, rollCandidateDealIds: dealIds }]);
+  return dealIds.length > 0
+    ? removeNotices(updated, [cover.dealId])
+    : addNotices(updated, [createReleaseNotice(cover)]);
+}
+
+function findSyncChanges(data: AccountData, previous: AccountData, now: Timestamp): SyncChanges {
+  const previousDealIds = getOpenDealIds(previous.snapshot);
+  const openDealIds = getOpenDealIds(data.snapshot);
+  // Without an earlier snapshot, no position is known to be new.
+  const openedDealIds = previous.snapshot
+    ? [...openDealIds].filter((dealId) => !previousDealIds.has(dealId))
+    : [];
+  const releasedDealIds = previous.covers
+    .filter(({ dealId, releasedAt }) => releasedAt === null && !openDealIds.has(dealId))
+    .map((cover) => cover.dealId);
+  return {
+    openedDealIds: new Set(openedDealIds),
+    releasedDealIds: new Set(releasedDealIds),
+    syncedAt: now,
+  };
 }
 
 /**
  * Carries the cover of a closed dated contract to its successor when exactly one new position fits
  * exactly one cover. Any other fit is stored as candidates for the user to choose from.
+ * `previous` is the account's data before this sync.
  */
-export function rollCovers(
+export function rollCovers(data: AccountData, previous: AccountData, now: Timestamp): AccountData {
+  const changes = findSyncChanges(data, previous, now);
+  const rolls = data.covers
+    .filter((cover) => cover.releasedAt !== null && isDatedContract(cover.position))
+    .map((cover) => ({ cover, candidateIds: findRollCandidateIds(data, cover, changes) }));
+  const isUncontestedNewDeal = (dealId: string) =>
+    changes.openedDealIds.has(dealId) &&
+    rolls.filter(({ candidateIds }) => candidateIds.includes(dealId)).length === 1;
+
+  let next = data;
+  for (const { cover, candidateIds } of rolls) {
+    const onlyId = candidateIds.length === 1 ? candidateIds[0] : undefined;
+    next =
+      onlyId !== undefined && isUncontestedNewDeal(onlyId)
+        ? carryCover(next, cover, onlyId, now)
+        : setRollCandidates(next, cover, candidateIds);
+  }
+  return next;
+}
+
+/** Applies the user's answer to an ambiguous roll. A null `successorDealId` releases the cover. */
+export function applyRollChoice(
   data: AccountData,
-  previousDealIds: ReadonlySet<string>,
+  closedDealId: string,
+  successorDealId: string | null,
   now: Timestamp,
 ): AccountData {
-  const coveredDealIds = getCoveredDealIds(data);
-  const uncovered = (data.snapshot?.positions ?? []).filter((p) => !coveredDealIds.has(p.dealId));
-  const isNew = (dealId: string) => !previousDealIds.has(dealId);
-  const rolls = data.covers
-    .filter(({ releasedAt }) => releasedAt !== null && now - releasedAt <= MAX_ROLL_DELAY_MS)
-    .filter((cover) => isDatedContract(cover.position))
-    .map((cover) => ({
-      cover,
-      candidateIds: uncovered
-        // A user who rolls by hand may open the successor first, so older positions count too,
-        // but only in the sync that closes the covered position.
-        .filter(({ dealId }) => isNew(dealId) || previousDealIds.has(cover.dealId))
-        .filter((position) => isSuccessor(position, cover, data))
-        .map((position) => position.dealId),
-    }))
-    .filter(({ candidateIds }) => candidateIds.length > 0);
-
-  return rolls.reduce((next, { cover, candidateIds }) => {
-    const allIds = [...new Set([...cover.rollCandidateDealIds, ...candidateIds])];
-    const [dealId] = allIds;
-    const isUnambiguous =
-      dealId !== undefined &&
-      allIds.length === 1 &&
-      isNew(dealId) &&
-      rolls.every((other) => other.cover === cover || !other.candidateIds.includes(dealId));
-    if (isUnambiguous) return carryCover(next, cover, dealId, now);
-    const asked = upsertCovers(next, [{ ...cover, rollCandidateDealIds: allIds }]);
-    return removeNotices(asked, [cover.dealId]);
-  }, data);
+  const cover = data.covers.find(({ dealId }) => dealId === closedDealId);
+  if (!cover || cover.releasedAt === null) return data;
+  if (successorDealId === null) return setRollCandidates(data, cover, []);
+  // The successor's own cover is never overwritten.
+  if (getCoveredDealIds(data).has(successorDealId)) return data;
+  return carryCover(data, cover, successorDealId, now);
 }

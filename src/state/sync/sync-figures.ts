@@ -2,30 +2,30 @@ import type { Deal } from '../../domain/deal';
 import type { MarketDetails } from '../../domain/market';
 import { ProblemError } from '../../domain/problem';
 import { applySync } from '../../domain/sync/apply-sync';
-import { MINUTE_MS } from '../../domain/time';
+import { MINUTE_MS, type Timestamp } from '../../domain/time';
 import type { BrokerSession } from '../../services';
+import type { SyncProgress } from '../broker-link';
 import { commitSyncResult, requestFromBroker, type SyncContext } from './sync-context';
 
 const MARKET_DETAILS_INTERVAL_MS = 10 * MINUTE_MS;
 
-async function fetchAccount(session: BrokerSession, accountId: string) {
-  const [listings, positions, orders] = await Promise.all([
-    session.getAccounts(),
-    session.getPositions(),
-    session.getOrders(),
-  ]);
-  const listing = listings.find(({ account }) => account.accountId === accountId);
+async function fetchAccount({ app, account }: SyncContext, session: BrokerSession) {
+  // The figures are dated by their request, because a suspended app can read a response hours late.
+  const requestedAt = app.services.clock.getTime();
+  const requests = [session.getAccounts(), session.getPositions(), session.getOrders()] as const;
+  // After one failure the other requests must still end before the next task uses the session.
+  await Promise.allSettled(requests);
+  const [listings, positions, orders] = await Promise.all(requests);
+
+  const listing = listings.find((entry) => entry.account.accountId === account.accountId);
   if (!listing) throw new ProblemError('accountUnavailable');
   if (!listing.funds) throw new ProblemError('invalidResponse');
-  return { account: listing.account, funds: listing.funds, positions, orders };
+  return { account: listing.account, funds: listing.funds, positions, orders, requestedAt };
 }
 
-/** Returns the epics whose details are due: new ones at once, and all of them every 10 minutes. */
-function findDueEpics({ app, progress }: SyncContext, heldEpics: readonly string[]): string[] {
-  const ageMs = app.services.clock.getTime() - progress.marketDetailsFetchedAt;
-  return heldEpics.filter(
-    (epic) => ageMs >= MARKET_DETAILS_INTERVAL_MS || !progress.requestedEpics.has(epic),
-  );
+function areDetailsExpired({ marketDetailsFetchedAt }: SyncProgress, now: Timestamp): boolean {
+  if (marketDetailsFetchedAt === null) return true;
+  return Math.abs(now - marketDetailsFetchedAt) >= MARKET_DETAILS_INTERVAL_MS;
 }
 
 /** Resolves to null on failure: missing details only make margins unknown until the next sync. */
@@ -46,24 +46,28 @@ function listEpics(deals: readonly Deal[]): string[] {
   return [...new Set(deals.map((deal) => deal.instrument.epic))];
 }
 
-/** Fetches the account, its positions and orders and any due market details, and stores them. */
+/**
+ * Fetches the account, its positions and its orders, and stores them. Market details are fetched
+ * for a new market at once, and for all markets every 10 minutes.
+ */
 export async function syncFigures(context: SyncContext): Promise<void> {
-  const { app, account, progress } = context;
-  const response = await requestFromBroker(context, (s) => fetchAccount(s, account.accountId));
-  const receivedAt = app.services.clock.getTime();
+  const { progress } = context;
+  const { requestedAt, ...response } = await requestFromBroker(context, (session) =>
+    fetchAccount(context, session),
+  );
 
   const heldEpics = listEpics([...response.positions.deals, ...response.orders.deals]);
-  const dueEpics = findDueEpics(context, heldEpics);
+  const isExpired = areDetailsExpired(progress, requestedAt);
+  const dueEpics = isExpired
+    ? heldEpics
+    : heldEpics.filter((epic) => !progress.heldEpics.has(epic));
   const marketDetails = await fetchMarketDetails(context, dueEpics);
 
   await commitSyncResult(context, (data) =>
-    applySync(data, { ...response, marketDetails: marketDetails ?? [] }, receivedAt),
+    applySync(data, { ...response, marketDetails: marketDetails ?? [] }, requestedAt),
   );
 
-  // The snapshot keeps details only for held markets, so the others count as new if they return.
-  const requestedEpics = heldEpics.filter((e) => marketDetails || progress.requestedEpics.has(e));
-  progress.requestedEpics = new Set(requestedEpics);
-  if (marketDetails && dueEpics.length === heldEpics.length) {
-    progress.marketDetailsFetchedAt = receivedAt;
-  }
+  progress.heldEpics = new Set(heldEpics);
+  if (marketDetails === null) progress.marketDetailsFetchedAt = null;
+  else if (isExpired) progress.marketDetailsFetchedAt = requestedAt;
 }

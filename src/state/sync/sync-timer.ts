@@ -1,7 +1,7 @@
 import { SECOND_MS } from '../../domain/time';
 import type { Unsubscribe } from '../../services';
 import type { AppStore } from '../app-store';
-import { syncAccount } from './sync-account';
+import { canSync, syncAccount } from './sync-account';
 
 const TICK_INTERVAL_MS = SECOND_MS;
 const SYNC_INTERVAL_MS = 30 * SECOND_MS;
@@ -23,6 +23,7 @@ export function startSyncTimer(app: AppStore): Unsubscribe {
   let cancelTick: Unsubscribe | undefined;
 
   function startTimedSync() {
+    if (app.state.getState().isSyncing || !canSync(app)) return;
     requestCountAtTimedSync = broker.getRequestCount();
     void syncAccount(app);
   }
@@ -32,8 +33,7 @@ export function startSyncTimer(app: AppStore): Unsubscribe {
     app.state.setState({ now });
     const delayMs = calculateSyncDelayMs(broker.getRequestCount() - requestCountAtTimedSync);
     // The absolute value keeps the timer running after the device's clock is set back.
-    const isDue = Math.abs(now - lastSyncStartedAt) >= delayMs;
-    if (isDue && !app.state.getState().isSyncing) startTimedSync();
+    if (Math.abs(now - lastSyncStartedAt) >= delayMs) startTimedSync();
     cancelTick = clock.scheduleCallback(handleTick, TICK_INTERVAL_MS);
   }
 
