@@ -1,0 +1,131 @@
+import { generateFixture } from '../../dev/ig-stand-in/fixtures/generate-fixture';
+import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
+import { refreshAccount } from '../../src/state/sync/sync-account';
+import { NOW } from '../builders/domain';
+import { connectStore, launchConnectedStore, launchStore } from '../harness/launch-store';
+import {
+  getSelectedData,
+  getState,
+  listRequests,
+  resumeAfter,
+  runForSeconds,
+} from '../harness/store-helpers';
+import { createTestEnvironment } from '../harness/test-environment';
+
+const NEW_EPIC = 'IX.D.DOW.DAILY.IP';
+
+const listBatches = (ig) => listRequests(ig, 'marketDetails').map((r) => r.query.epics.split(','));
+const listPageNumbers = (ig) => listRequests(ig, 'transactions').map((r) => r.query.pageNumber);
+const isMarginKnown = (app, dealId) =>
+  getState(app).summary.positionByDealId.get(dealId).valuation.margin.isKnown;
+
+describe('market details', () => {
+  test('come in batches of 50', async () => {
+    const fixture = generateFixture({ positionCount: 60, marketCount: 60, timeMs: NOW });
+
+    const { ig } = await launchConnectedStore({ fixture });
+
+    expect(listBatches(ig).map((batch) => batch.length)).toEqual([50, 10]);
+  });
+
+  test('come at once for a new market alone', async () => {
+    const { app, ig } = await launchConnectedStore({ fixture: 'default' });
+    ig.openPosition({ epic: NEW_EPIC, direction: 'BUY', size: 0.1 });
+    ig.clearRequests();
+
+    await refreshAccount(app);
+
+    expect(listBatches(ig)).toEqual([[NEW_EPIC]]);
+  });
+
+  test('come again for a market that was closed and is held again', async () => {
+    const { app, ig } = await launchConnectedStore();
+    ig.closePosition({ dealId: 'POSITION2' });
+    await refreshAccount(app);
+    ig.reopenPosition({ dealId: 'POSITION2' });
+
+    await refreshAccount(app);
+
+    expect(isMarginKnown(app, 'POSITION2')).toBe(true);
+  });
+
+  test('come every 10 minutes', async () => {
+    const store = await launchConnectedStore();
+
+    await runForSeconds(store, 25 * 60);
+
+    const minutes = listRequests(store.ig, 'marketDetails').map(
+      (r) => (r.timeMs - NOW) / MINUTE_MS,
+    );
+    expect(minutes.map(Math.floor)).toEqual([0, 10, 20]);
+  });
+
+  test('are requested again by the next sync after a failure', async () => {
+    const { app, ig } = await launchConnectedStore({ fixture: 'default' });
+    const dealId = ig.openPosition({ epic: NEW_EPIC, direction: 'BUY', size: 0.1 });
+    ig.injectFault({ name: 'bad-gateway', route: 'marketDetails', requestCount: 1 });
+    await refreshAccount(app);
+
+    await refreshAccount(app);
+
+    expect(isMarginKnown(app, dealId)).toBe(true);
+  });
+});
+
+describe('transactions', () => {
+  const fixture = generateFixture({
+    positionCount: 2,
+    marketCount: 2,
+    transactionCount: 1200,
+    timeMs: NOW,
+  });
+
+  test('are stored from every page', async () => {
+    const { app } = await launchConnectedStore({ fixture });
+
+    expect(getSelectedData(app).transactions).toHaveLength(1200);
+  });
+
+  test.each([
+    [HOUR_MS - 1000, 0],
+    [HOUR_MS, 1],
+  ])('after %i ms are requested %i times', async (durationMs, requestCount) => {
+    const store = await launchConnectedStore();
+    store.ig.clearRequests();
+
+    await resumeAfter(store, durationMs);
+
+    expect(listPageNumbers(store.ig)).toHaveLength(requestCount);
+  });
+
+  test('are not requested again by a restart within the hour', async () => {
+    const store = await launchConnectedStore();
+    store.stop();
+    store.ig.clearRequests();
+
+    await launchStore(store);
+
+    expect(listPageNumbers(store.ig)).toEqual([]);
+  });
+
+  test('are not duplicated by the next download', async () => {
+    const store = await launchConnectedStore({ fixture });
+
+    await resumeAfter(store, HOUR_MS);
+
+    expect(getSelectedData(store.app).transactions).toHaveLength(1200);
+  });
+
+  test('resume at the refused page after a pause', async () => {
+    const environment = await createTestEnvironment({ fixture });
+    const store = { ...environment, ...(await launchStore(environment)) };
+    // The connect and the figures take 6 requests, which leaves one page.
+    store.ig.setAllowance({ requestsPerMinute: 7 });
+    await connectStore(store.app);
+
+    await runForSeconds(store, 60);
+
+    expect(listPageNumbers(store.ig)).toEqual(['1', '2', '2', '3']);
+    expect(getSelectedData(store.app).transactions).toHaveLength(1200);
+  });
+});
