@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme/layout';
 import { useExampleControls } from '../../app/example-context';
 import { Button } from '../../components/Button';
+import { LinkButton } from '../../components/LinkButton';
 import { Note } from '../../components/Note';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
@@ -20,6 +21,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Note icon={Lock} text="Read-only. No data is collected." />
           <Button label="Connect to broker" onPress={() => navigation.navigate('Connect')} />
           <Button label="Show a worked example" variant="secondary" onPress={openExample} />
+          <LinkButton
+            label="New phone? Restore a backup"
+            align="center"
+            onPress={() => navigation.navigate('Backup')}
+          />
         </>
       }
     >
