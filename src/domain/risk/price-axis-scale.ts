@@ -3,7 +3,7 @@ import type { PriceLevel, PriceLevelKind } from './price-axis';
 /** A level beyond this move is pinned to the edge, where it cannot compress the others. */
 const MAX_SCALED_PERCENT = 100;
 /** The space beyond the outermost scaled levels, as a share of the distance between them. */
-const PADDING_FRACTION = 0.08;
+const PADDING_FRACTION = 0.11;
 const PINNED_PADDING_FRACTION = 0.3;
 const MIN_SPAN_PERCENT = 0.01;
 

@@ -10,8 +10,8 @@ type ShowToast = (toast: ToastProps) => void;
 
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 10_000;
-/** Clears the tab bar, and a footer with one button. */
-const BOTTOM_CLEARANCE = 80;
+/** Clears the tab bar, and a footer with one button and a line of links. */
+const BOTTOM_CLEARANCE = 112;
 
 const ToastContext = createContext<ShowToast | null>(null);
 

@@ -7,7 +7,7 @@ import { formatHoldingCost } from '../../format/holding-cost-text';
 import { NumberField } from '../components/NumberField';
 
 export const FUNDING_RATE_HELP =
-  'Look for overnight funding in the market’s details at IG. Multiply a daily rate by 365, and use ± if IG pays you.';
+  'Look for overnight funding in the market’s details at IG. Multiply a daily rate by 365. Use ± for a credit.';
 
 interface FundingRateFieldProps extends ComponentProps<typeof NumberField> {
   /** The positions that the rate applies to. */
@@ -37,7 +37,7 @@ export function FundingRateField({ valuations, rate, hint, ...fieldProps }: Fund
   return (
     <NumberField
       suffix="%"
-      placeholder="–"
+      placeholder="e.g. 6.5"
       isSigned
       hint={rate ? formatTotalCost(valuations, rate) : hint}
       {...fieldProps}

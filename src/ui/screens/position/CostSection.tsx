@@ -22,10 +22,7 @@ function CostRow({ cost }: { cost: HoldingCost }) {
       );
     case 'unknown':
       return isRateMissing(cost) ? (
-        <Row
-          label="Unknown – enter funding rate"
-          detail="IG’s charges don’t show one for this market yet"
-        />
+        <Row label="Unknown – enter funding rate" detail="Not found in IG’s charges yet" />
       ) : (
         <Row label="Unknown" detail={formatUnknownReason(cost.reason)} />
       );

@@ -1,4 +1,3 @@
-import { isNegative, isZero } from 'dinero.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Figure } from '../../../domain/figure';
@@ -11,6 +10,7 @@ import { formatUnknownReason } from '../../../format/sources';
 import { Row } from '../../components/Row';
 import type { RowTextProps } from '../../components/RowText';
 import { SectionHeader } from '../../components/SectionHeader';
+import { getProfitLossTone } from '../../shared/position-row-content';
 import { Footnote } from './Footnote';
 
 interface ExitProps {
@@ -26,10 +26,9 @@ function formatResult(profitLoss: Figure<Money>): Omit<RowTextProps, 'label'> {
     };
   }
   const amount = profitLoss.value;
-  const tone = isNegative(amount) ? 'loss' : 'gain';
   return {
     value: formatSignedMoney(amount),
-    valueTone: isZero(amount) ? 'text' : tone,
+    valueTone: getProfitLossTone(amount),
     valueDetail: 'from opening',
   };
 }

@@ -1,4 +1,4 @@
-import { isNegative, isPositive } from 'dinero.js';
+import { isNegative } from 'dinero.js';
 import { memo } from 'react';
 import type { Figure } from '../../../domain/figure';
 import type { Money } from '../../../domain/money';
@@ -15,6 +15,7 @@ import { spacing } from '../../../theme/layout';
 import { HeroFigure } from '../../components/HeroFigure';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { getProfitLossTone } from '../../shared/position-row-content';
 import { Footnote } from './Footnote';
 
 /** The navigation header truncates a longer name, so the screen repeats it in full. */
@@ -34,15 +35,8 @@ function ProfitLoss({ profitLoss }: { profitLoss: Figure<Money> }) {
     );
   }
   const parts = formatMoneyParts(profitLoss.value, { hasPlusSign: true });
-  if (isNegative(profitLoss.value))
-    return <HeroFigure label="Running loss" tone="loss" {...parts} />;
-  return (
-    <HeroFigure
-      label="Running profit"
-      tone={isPositive(profitLoss.value) ? 'gain' : 'text'}
-      {...parts}
-    />
-  );
+  const label = isNegative(profitLoss.value) ? 'Running loss' : 'Running profit';
+  return <HeroFigure label={label} tone={getProfitLossTone(profitLoss.value)} {...parts} />;
 }
 
 function formatExposure({ terms, notional, margin, price }: PositionValuation): string {
@@ -51,7 +45,7 @@ function formatExposure({ terms, notional, margin, price }: PositionValuation): 
     return `Exposure and margin unknown · ${formatUnknownReason(notional.reason)}`;
   const exposure = `Exposure ${price.source === 'live' ? '' : 'about '}${formatMoney(notional.value)}`;
   return margin.isKnown
-    ? `${exposure} · margin about ${formatMoney(margin.value)}`
+    ? `${exposure} · margin\u00A0about\u00A0${formatMoney(margin.value)}`
     : `${exposure} · margin unknown · ${formatUnknownReason(margin.reason)}`;
 }
 

@@ -12,7 +12,7 @@ import type { ColorName } from '../../../../theme/colors';
 import { radii } from '../../../../theme/layout';
 import { useColors } from '../../../../theme/use-colors';
 import { Row } from '../../../components/Row';
-import { createMarkLabel, formatAxisSummary } from './axis-labels';
+import { createMarkLabels, formatAxisSummary } from './axis-labels';
 import { AxisLabels } from './AxisLabels';
 
 const TRACK_HEIGHT = 8;
@@ -38,7 +38,7 @@ export const PriceAxis = memo(function PriceAxis({ position }: { position: Posit
   }
 
   const marks = scalePriceLevels(levels);
-  const labels = marks.map((mark) => createMarkLabel(mark, valuation));
+  const labels = createMarkLabels(marks, position);
   const nowFraction = marks.find(({ kind }) => kind === 'now')?.fraction ?? 0;
   return (
     <View

@@ -1,3 +1,4 @@
+import type { PositionSummary } from '../../../../domain/account-summary';
 import type { PriceLevelKind } from '../../../../domain/risk/price-axis';
 import type { AxisMark } from '../../../../domain/risk/price-axis-scale';
 import type { PositionValuation } from '../../../../domain/valuation/position-valuation';
@@ -22,20 +23,34 @@ const APPEARANCE_BY_KIND: Record<PriceLevelKind, Pick<MarkLabel, 'name' | 'tone'
   takeProfit: { name: 'Take profit', tone: 'gain', side: 'below' },
 };
 
-function formatMarkPrice({ kind, price, points }: AxisMark, valuation: PositionValuation): string {
-  if (kind === 'now' || kind === 'stop' || kind === 'takeProfit') return formatPrice(price);
-  if (kind !== 'coverEnd' && points === 0) return 'Reached';
-  return formatTriggerPrice(price, valuation.price.value, valuation.terms.scalingFactor);
+const isThreshold = ({ kind }: AxisMark) => kind === 'closeOut' || kind === 'marginCall';
+
+function formatMarkPrice(mark: AxisMark, { price, terms }: PositionValuation): string {
+  const isCalculated = isThreshold(mark) || mark.kind === 'coverEnd';
+  return isCalculated
+    ? formatTriggerPrice(mark.price, price.value, terms.scalingFactor)
+    : formatPrice(mark.price);
 }
 
-export function createMarkLabel(mark: AxisMark, valuation: PositionValuation): MarkLabel {
-  const label = {
-    ...mark,
-    ...APPEARANCE_BY_KIND[mark.kind],
-    priceText: formatMarkPrice(mark, valuation),
-  };
-  const isFallbackPrice = mark.kind === 'now' && valuation.price.source !== 'live';
-  return isFallbackPrice ? { ...label, name: 'Price used' } : label;
+function getNowAppearance({ valuation, risk }: PositionSummary): Partial<MarkLabel> {
+  if (risk.closeOut.kind === 'atThreshold') return { name: 'At close-out', tone: 'loss' };
+  if (risk.marginCall.kind === 'atThreshold') return { name: 'On call now', tone: 'warning' };
+  return valuation.price.source === 'live' ? {} : { name: 'Price used' };
+}
+
+/** A threshold that is already reached has no label of its own: it renames the current price. */
+export function createMarkLabels(
+  marks: readonly AxisMark[],
+  position: PositionSummary,
+): MarkLabel[] {
+  return marks
+    .filter((mark) => !isThreshold(mark) || mark.points !== 0)
+    .map((mark) => ({
+      ...mark,
+      ...APPEARANCE_BY_KIND[mark.kind],
+      ...(mark.kind === 'now' && getNowAppearance(position)),
+      priceText: formatMarkPrice(mark, position.valuation),
+    }));
 }
 
 export function formatAxisSummary(labels: readonly MarkLabel[]): string {

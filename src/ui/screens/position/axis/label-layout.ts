@@ -1,4 +1,4 @@
-export const LABEL_GAP = 8;
+export const LABEL_GAP = 12;
 
 export interface AxisLabel {
   /** The position of the label's level on the axis. */

@@ -2,7 +2,7 @@ import type { Ref } from 'react';
 import { View, type TextInput } from 'react-native';
 import type { AccountSummary, PositionSummary } from '../../../../domain/account-summary';
 import { getCoverBase } from '../../../../domain/cover/cover-valuation';
-import { formatMoney, getCurrencySymbol } from '../../../../format/money';
+import { formatTrimmedMoney, getCurrencySymbol } from '../../../../format/money';
 import { FieldGroup } from '../../../components/FieldGroup';
 import { NumberField } from '../../../components/NumberField';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -51,7 +51,7 @@ export function CoverSection({
     <View>
       <SectionHeader
         title="Money behind it"
-        note={isOpen && exposure ? `Exposure ${formatMoney(exposure)}` : undefined}
+        note={isOpen && exposure ? `Exposure ${formatTrimmedMoney(exposure)}` : undefined}
       />
       <Stack>
         <FieldGroup error={error}>
@@ -68,7 +68,7 @@ export function CoverSection({
               <NumberField label="Cover" suffix="%" {...getFieldProps('coverPercent')} />
               <NumberField
                 label="Leverage"
-                suffix="×"
+                suffix={cover || fields.source?.field === 'leverage' ? '×' : ''}
                 placeholder="–"
                 {...getFieldProps('leverage')}
               />
@@ -79,9 +79,9 @@ export function CoverSection({
         {isOpen && <CoverPreview summary={summary} position={position} nextCover={cover} />}
         {cover && <CoverNotes valuation={valuation} cover={cover} />}
         {!cover && !isOpen && (
-          <Footnote text="No cover yet. Set money aside for this position, and it stops counting as free to trade." />
+          <Footnote text="No cover yet. Money you set aside stops counting as free to trade." />
         )}
-        {!exposure && <Footnote text="Its exposure is unknown, so cover is an amount only." />}
+        {!exposure && <Footnote text="Without a known exposure, cover is an amount only." />}
       </Stack>
     </View>
   );
