@@ -69,8 +69,8 @@ export function formatChargeEntry(entry: ChargeEntry) {
   };
 }
 
-/** "Leaves out 2 unclassified items and 1 charge in another currency.", or null if none is. */
-export function formatExcludedRows(totals: ChargeTotals, unreadableCount: number): string | null {
+/** "Leaves out 2 unclassified items and 1 charge in another currency.", if any row is. */
+export function formatExcludedRows(totals: ChargeTotals, unreadableCount = 0): string | undefined {
   const { unclassifiedCount, foreignCurrencyCount } = totals;
   const parts = [
     unclassifiedCount > 0 && formatCount(unclassifiedCount, 'unclassified item'),
@@ -78,7 +78,7 @@ export function formatExcludedRows(totals: ChargeTotals, unreadableCount: number
       `${formatCount(foreignCurrencyCount, 'charge')} in another currency`,
     unreadableCount > 0 && `${formatCount(unreadableCount, 'item')} that couldn’t be read`,
   ].filter((part) => part !== false);
-  return parts.length > 0 ? `Leaves out ${formatNameList(parts)}.` : null;
+  return parts.length > 0 ? `Leaves out ${formatNameList(parts)}.` : undefined;
 }
 
 export function formatCostChartSummary(chart: CostChart, average: Money): string {

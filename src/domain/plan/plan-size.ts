@@ -19,13 +19,6 @@ export function calculateLeverage(ratio: CoverRatio): Decimal {
   return numerator.dividedBy(denominator);
 }
 
-/** Returns the value of the linked field: the leverage of a cover %, or the reverse. */
-export function calculateLinkedRatio({ field, value }: CoverRatio): CoverRatio | null {
-  if (!value.isGreaterThan(0)) return null;
-  const linkedField = field === 'leverage' ? 'coverPercent' : 'leverage';
-  return { field: linkedField, value: HUNDRED.dividedBy(value) };
-}
-
 /** Returns the size that an amount of 1 pays for. */
 function calculateUnitSize({ unitExposure }: PlanTerms, ratio: CoverRatio): Fraction {
   const leverage = getLeverageFraction(ratio);

@@ -21,8 +21,8 @@ function MonthHeader({ month: { startsAt, totals } }: { month: ChargeMonth }) {
     !isZero(stopPremium) && `Stop premiums ${formatCost(stopPremium)}`,
   ].filter((part) => part !== false);
   const details = [
-    breakdown.length > 1 ? breakdown.join(' · ') : null,
-    formatExcludedRows(totals, 0),
+    breakdown.length > 1 ? breakdown.join(' · ') : undefined,
+    formatExcludedRows(totals),
   ];
   const title = formatMonth(startsAt);
   return (

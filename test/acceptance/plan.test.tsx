@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import {
+  chooseSearchedMarket,
+  countRequests,
+  planGold,
+  selectAccountById,
+  typeInto,
+} from '../harness/plan-actions';
+import { advanceClock, press, renderConnectedApp } from '../harness/render-app';
+
+const TESLA_EPIC = 'UD.D.TSLA.DAILY.IP';
+
+async function chooseTesla(environment) {
+  await chooseSearchedMarket(environment, 'tesla', /^Tesla Inc/);
+  await screen.findByText('Daily · buy at 43,854');
+}
+
+test('1,000 at 4× gives the size, exposure and margin', async () => {
+  await renderConnectedApp();
+  await planGold('1,000');
+  expect(
+    screen.getByLabelText('Size to open at IG, £1.03 a point, Exposure £3,990.01'),
+  ).toBeOnTheScreen();
+  expect(screen.getByLabelText('Margin needed, £199.50')).toBeOnTheScreen();
+});
+
+test('the preview shows free to trade and the margin-call distance before and after', async () => {
+  await renderConnectedApp();
+  await planGold('1000');
+  expect(screen.getByLabelText('Free to trade, from £11,453.84 to £10,453.84')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/margin call, from 12.5% to 11.7%$/)).toBeOnTheScreen();
+});
+
+test('a held market is planned without a request', async () => {
+  const environment = await renderConnectedApp();
+  environment.ig.clearRequests();
+  await planGold('1000');
+  expect(environment.ig.getRequests()).toEqual([]);
+});
+
+test('another market is requested once, whatever is typed', async () => {
+  const environment = await renderConnectedApp({ fixture: 'default' });
+  environment.ig.clearRequests();
+  await chooseTesla(environment);
+  typeInto('Amount', '5000');
+  typeInto('Leverage', '2');
+  expect(countRequests(environment, 'marketDetails')).toBe(1);
+});
+
+test('a refresh replaces the quote of a market that is not held', async () => {
+  const environment = await renderConnectedApp({ fixture: 'default' });
+  await chooseTesla(environment);
+  environment.ig.setPrice({ epic: TESLA_EPIC, level: 40000 });
+  await press('Refresh the price');
+  expect(await screen.findByText('Daily · buy at 40,044')).toBeOnTheScreen();
+});
+
+test('a quote older than five minutes is labelled as old', async () => {
+  const environment = await renderConnectedApp({ fixture: 'default' });
+  await chooseTesla(environment);
+  await advanceClock(environment, 6 * 60_000);
+  expect(screen.getByText(/^Old price from/)).toBeOnTheScreen();
+});
+
+test('a failed quote can be requested again', async () => {
+  const environment = await renderConnectedApp({ fixture: 'default' });
+  environment.ig.injectFault({ name: 'bad-gateway', route: 'marketDetails' });
+  await chooseSearchedMarket(environment, 'tesla', /^Tesla Inc/);
+  await screen.findByText('IG is having problems');
+  environment.ig.clearFaults({});
+  await press('Try again');
+  expect(await screen.findByText('Daily · buy at 43,854')).toBeOnTheScreen();
+});
+
+test('a rate-limited quote is requested again when the pause ends', async () => {
+  const environment = await renderConnectedApp({ fixture: 'default' });
+  environment.ig.injectFault({
+    name: 'account-allowance',
+    route: 'marketDetails',
+    requestCount: 1,
+  });
+  await chooseSearchedMarket(environment, 'tesla', /^Tesla Inc/);
+  await screen.findByText('Asking again in 60 s.');
+  await advanceClock(environment, 61_000);
+  expect(await screen.findByText('Daily · buy at 43,854')).toBeOnTheScreen();
+});
+
+test('a typed price replaces the quoted price', async () => {
+  await renderConnectedApp();
+  await planGold('1000');
+  await press('Type a price');
+  typeInto('Opening price', '4,000');
+  expect(screen.getByLabelText(/^Size to open at IG, £1 a point/)).toBeOnTheScreen();
+});
+
+test('an unreadable typed price gives no size', async () => {
+  await renderConnectedApp();
+  await planGold('1000');
+  await press('Type a price');
+  typeInto('Opening price', '39oo');
+  expect(screen.queryByText('Save plan')).not.toBeOnTheScreen();
+});
+
+test('an account switch clears the market and the amount', async () => {
+  const environment = await renderConnectedApp({ fixture: 'default' });
+  await planGold('1000');
+  await selectAccountById(environment, 'CFD34');
+  expect(screen.getByText('Choose a market')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
+});
