@@ -9,7 +9,6 @@ import { formatCoverPercent, formatPercent } from '../../../../format/ratios';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Slider } from '../../../components/Slider';
 import { COVER_PRESETS } from '../../../shared/cover-presets';
-import { COVER_PRESETS } from '../../../shared/cover-presets';
 import type { CoverEditor } from './use-cover-editor';
 
 /** Sets the cover percentage without the keyboard. */
