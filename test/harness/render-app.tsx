@@ -1,9 +1,13 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { setTimeout as delay } from 'node:timers/promises';
 import { RefreshControl } from 'react-native';
 import { App } from '../../src/App';
 import { StoreScreens } from '../../src/ui/app/StoreScreens';
 import { launchConnectedStore, waitUntilIdle } from './launch-store';
 import { registerCleanup } from './test-environment';
+
+/** The tab navigator updates its state 32 ms after it mounts, which must happen inside `act`. */
+const TAB_UPDATE_DELAY_MS = 50;
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -23,6 +27,7 @@ export async function renderApp(environment, { shouldWaitForSync = true } = {}) 
   registerCleanup(unmount);
   await waitFor(getRenderedStore);
   if (shouldWaitForSync) await waitForSync();
+  await act(() => delay(TAB_UPDATE_DELAY_MS));
 }
 
 /** Launches the app on Home, connected and synced. Takes the options of `launchConnectedStore`. */

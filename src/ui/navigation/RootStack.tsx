@@ -85,7 +85,7 @@ export function RootStack() {
       <Stack.Screen
         name="CheckPositions"
         component={CheckPositionsScreen}
-        options={{ title: '' }}
+        options={{ title: 'Checks' }}
       />
       <Stack.Screen
         name="PartialClose"
@@ -105,12 +105,12 @@ export function RootStack() {
       <Stack.Screen
         name="UnreadableRows"
         component={UnreadableRowsScreen}
-        options={{ title: '' }}
+        options={{ title: 'Checks' }}
       />
       <Stack.Screen
         name="MarginComparison"
         component={MarginComparisonScreen}
-        options={{ title: '', headerRight: () => <ExplainButton topic="margin" /> }}
+        options={{ title: 'Checks', headerRight: () => <ExplainButton topic="margin" /> }}
       />
       <Stack.Screen name="Widgets" component={WidgetsScreen} />
       <Stack.Screen

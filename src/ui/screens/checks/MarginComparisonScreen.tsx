@@ -17,15 +17,11 @@ function MarginTotals({ valuation }: { valuation: AccountValuation }) {
     <View>
       <Row label="In use at IG" value={formatMoney(valuation.marginUsed)} />
       <Row
-        label={
-          status === 'incomplete'
-            ? 'Known positions, worked out here'
-            : 'Positions, worked out here'
-        }
+        label={status === 'incomplete' ? 'Known positions add up to' : 'Positions add up to'}
         value={formatMoney(positionMargin)}
       />
       {valuation.orders.some(({ margin }) => margin.isKnown) && (
-        <Row label="Orders, worked out here" value={formatMoney(orderMargin)} />
+        <Row label="Orders add up to" value={formatMoney(orderMargin)} />
       )}
     </View>
   );

@@ -56,8 +56,8 @@ export function PartialCloseScreen({ route, navigation }: ScreenProps<'PartialCl
       />
       <ChoiceGroup label="Cover to keep">
         <Card
-          label="Keep the same cover %"
-          detail="Cover shrinks with the position"
+          label={'Keep the same cover\u00A0%'}
+          detail="Shrinks with the position"
           value={formatTrimmedMoney(proportionalAmount)}
           isSelected={shouldKeepPercent}
           onPress={() => setShouldKeepPercent(true)}

@@ -42,14 +42,14 @@ export function UnreadableRowsScreen() {
           <CheckRow
             status="warning"
             label="A margin call may be nearer than shown"
-            detail="An unread position is out of date or left out"
+            detail="Such a position is out of date or left out"
           />
         )}
         {check.orderCount > 0 && (
           <CheckRow
             status="warning"
             label="Orders may need more than shown"
-            detail="An unread order’s margin is unknown"
+            detail="The margin of such an order is unknown"
           />
         )}
       </View>

@@ -33,8 +33,8 @@ function OrdersHeader({ summary }: { summary: AccountSummary }) {
       {orderShortfall && (
         <Banner
           status="warning"
-          title={`${formatMoney(orderShortfall)} short if they all open`}
-          message={`Cancelling an order at IG or a deposit would close the gap.${hasSpareCover ? ' Less cover would narrow it.' : ''}`}
+          title={`${formatMoney(orderShortfall)} short after orders`}
+          message={`You can narrow the gap with fewer orders${hasSpareCover ? ', less cover' : ''} or a deposit at IG.`}
           action={hasSpareCover ? changeCover : undefined}
         />
       )}
