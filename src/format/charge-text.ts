@@ -1,7 +1,8 @@
-import { isNegative } from 'dinero.js';
+import { isNegative, isZero } from 'dinero.js';
 import type { ChargeSubject } from '../domain/costs/charge';
 import type { ChargeEntry, ChargeTotals } from '../domain/costs/charge-entries';
 import type { CostChart } from '../domain/costs/cost-chart';
+import type { CostPerDay } from '../domain/costs/summarize-charges';
 import { negateMoney, type Money } from '../domain/money';
 import type { Transaction } from '../domain/transaction';
 import { formatDayAndMonth } from './dates';
@@ -44,6 +45,17 @@ export function formatChargeSubject(subject: ChargeSubject | null): string {
   return `${side} ${subject.region === 'usCanada' ? 'US and Canadian shares' : 'shares and indices'}`;
 }
 
+/** "Overnight £438.63 · Commission £10.00", unless all of the total is overnight charges. */
+export function formatTotalsBreakdown(totals: ChargeTotals): string | undefined {
+  const { overnight, commission, stopPremium } = totals;
+  const parts = [
+    `Overnight ${formatCost(overnight)}`,
+    !isZero(commission) && `Commission ${formatCost(commission)}`,
+    !isZero(stopPremium) && `Stop premiums ${formatCost(stopPremium)}`,
+  ].filter((part) => part !== false);
+  return parts.length > 1 ? parts.join(' · ') : undefined;
+}
+
 /** Uses IG's own currency symbol, because the row has no ISO code. */
 function formatTransactionCost({ amount, currencySymbol }: Transaction): string {
   const isDebit = amount.startsWith('-');
@@ -81,10 +93,10 @@ export function formatExcludedRows(totals: ChargeTotals, unreadableCount = 0): s
   return parts.length > 0 ? `Leaves out ${formatNameList(parts)}.` : undefined;
 }
 
-export function formatCostChartSummary(chart: CostChart, average: Money): string {
+export function formatCostChartSummary(chart: CostChart, costPerDay: CostPerDay): string {
   const { highestCost, creditDayCount } = chart;
   return [
-    `Overnight charges by day, averaging ${formatCost(average)}.`,
+    `Overnight charges by day, averaging ${formatCost(costPerDay.amount)} over ${formatCount(costPerDay.dayCount, 'day')}.`,
     highestCost &&
       `The highest was ${formatMoney(highestCost.cost)} on ${formatDayAndMonth(highestCost.startsAt)}.`,
     creditDayCount > 0 &&

@@ -43,7 +43,7 @@ test('one press applies both a suggested amount and a suggested leverage', async
 test('an amount above free to trade has a warning and can be saved', async () => {
   await renderConnectedApp();
   await planGold('12000');
-  expect(screen.getByText('£546.16 more than is free to trade')).toBeOnTheScreen();
+  expect(screen.getByText('£545.76 more than is free to trade')).toBeOnTheScreen();
   expect(screen.getByText('Save plan')).toBeOnTheScreen();
 });
 

@@ -27,7 +27,7 @@ test('1,000 at 4× gives the size, exposure and margin', async () => {
 test('the preview shows free to trade and the margin-call distance before and after', async () => {
   await renderConnectedApp();
   await planGold('1000');
-  expect(screen.getByLabelText('Free to trade, from £11,453.84 to £10,453.84')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Free to trade, from £11,454.24 to £10,454.24')).toBeOnTheScreen();
   expect(screen.getByLabelText(/margin call, from 12.5% to 11.7%$/)).toBeOnTheScreen();
 });
 

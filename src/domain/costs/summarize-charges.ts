@@ -22,10 +22,16 @@ export interface DailyCost {
   cost: Money | null;
 }
 
+export interface CostPerDay {
+  /** Negative for a credit. */
+  amount: Money;
+  dayCount: number;
+}
+
 /** Every field but `history` describes the last 30 days, today included. */
 export interface ChargeSummary extends ChargeSplit {
-  /** Negative for a credit. Null without an overnight charge in the account currency. */
-  costPerDay: { amount: Money; dayCount: number } | null;
+  /** Null without an overnight charge in the account currency. */
+  costPerDay: CostPerDay | null;
   /** One for each day, oldest first. */
   dailyCosts: DailyCost[];
   totals: ChargeTotals;
@@ -60,7 +66,7 @@ function calculateCostPerDay(
   overnight: Money,
   dailyCosts: readonly DailyCost[],
   currency: CurrencyCode,
-): ChargeSummary['costPerDay'] {
+): CostPerDay | null {
   const firstIndex = dailyCosts.findIndex(({ cost }) => cost !== null);
   if (firstIndex === -1) return null;
   const dayCount = dailyCosts.length - firstIndex;

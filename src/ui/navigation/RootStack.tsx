@@ -127,7 +127,7 @@ export function RootStack() {
       <Stack.Screen
         name="ChargeHistory"
         component={ChargeHistoryScreen}
-        options={{ title: 'Charges' }}
+        options={{ title: 'Charges', headerRight: () => <ExplainButton topic="costs" /> }}
       />
       <Stack.Screen
         name="StressTest"

@@ -53,7 +53,7 @@ export const scenes = {
     for (const amount of ['1000', '2500', '400']) {
       await preview.getField('Amount').fill(amount);
       await preview.press('Save plan');
-      await preview.waitForText('Enter the money to put behind');
+      await preview.waitForText('Enter an amount');
     }
     await preview.press('Cancel plan for');
     await preview.page.getByRole('button', { name: 'Cancel plan', exact: true }).click();

@@ -1,10 +1,12 @@
 import Receipt from 'lucide-react-native/icons/receipt';
-import { useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import type { Timestamp } from '../../../domain/time';
 import { selectAccountKey } from '../../../state/app-state';
 import { spacing } from '../../../theme/layout';
 import { EmptyState } from '../../components/EmptyState';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAppState } from '../../hooks/use-app';
@@ -18,19 +20,20 @@ import { HistoryRow } from './HistoryRow';
 import { RecentCharges } from './RecentCharges';
 import { useChargeSummary } from './use-charge-summary';
 
-function DownloadNote() {
-  const downloadTime = useChargesDownloadTime();
-  return (
-    <Text variant="small" tone="muted">
-      {`Last downloaded ${downloadTime}. History starts a year before you connected.`}
-    </Text>
-  );
-}
-
 export function ChargeHistoryScreen() {
   const accountKey = useAppState(selectAccountKey);
   const summary = useChargeSummary();
-  const items = useMemo(() => listHistoryItems(summary?.history ?? []), [summary]);
+  const downloadTime = useChargesDownloadTime();
+  const [isExpandedByMonthStart, setIsExpandedByMonthStart] = useState<Record<Timestamp, boolean>>(
+    {},
+  );
+  const items = useMemo(
+    () => listHistoryItems(summary?.history ?? [], isExpandedByMonthStart),
+    [summary, isExpandedByMonthStart],
+  );
+  const setMonthExpanded = useCallback((monthStart: Timestamp, isExpanded: boolean) => {
+    setIsExpandedByMonthStart((current) => ({ ...current, [monthStart]: isExpanded }));
+  }, []);
 
   if (!summary) {
     return (
@@ -46,6 +49,7 @@ export function ChargeHistoryScreen() {
       </Screen>
     );
   }
+  const downloadNote = `Last downloaded ${downloadTime}. It goes back a year from when you connected.`;
   if (items.length === 0) {
     return (
       <Screen>
@@ -56,7 +60,9 @@ export function ChargeHistoryScreen() {
           message="Overnight charges and commission appear here after IG takes them."
         />
         <ExcludedRowsNote totals={summary.totals} />
-        <DownloadNote />
+        <Text variant="small" tone="muted" align="center">
+          {downloadNote}
+        </Text>
       </Screen>
     );
   }
@@ -66,13 +72,13 @@ export function ChargeHistoryScreen() {
       data={items}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.kind}
-      renderItem={({ item }) => <HistoryRow item={item} />}
+      renderItem={({ item }) => <HistoryRow item={item} onExpandedChange={setMonthExpanded} />}
       header={
         <Stack gap={spacing.md}>
           <FiguresNotice />
           <ChargesNotice />
           <RecentCharges summary={summary} />
-          <DownloadNote />
+          <SectionHeader title="History" subtitle={downloadNote} />
         </Stack>
       }
     />

@@ -1,8 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { createCostChart, type CostBar } from '../../../domain/costs/cost-chart';
-import type { DailyCost } from '../../../domain/costs/summarize-charges';
-import type { Money } from '../../../domain/money';
+import type { CostPerDay, DailyCost } from '../../../domain/costs/summarize-charges';
 import { formatCostChartSummary } from '../../../format/charge-text';
 import { formatDayAndMonth } from '../../../format/dates';
 import { spacing } from '../../../theme/layout';
@@ -39,15 +38,32 @@ function AxisLabel({ bar }: { bar: CostBar | undefined }) {
   );
 }
 
-export function CostChart({ dailyCosts, average }: { dailyCosts: DailyCost[]; average: Money }) {
+function DashedLine({ width }: { width: number | '100%' }) {
   const colors = useColors();
-  const chart = createCostChart(dailyCosts, average);
   return (
-    <View accessible role="img" aria-label={formatCostChartSummary(chart, average)}>
+    <Svg width={width} height={2}>
+      <Line x1={0} x2="100%" y1={1} y2={1} stroke={colors.accent} strokeDasharray="3 3" />
+    </Svg>
+  );
+}
+
+export function CostChart({
+  dailyCosts,
+  costPerDay,
+}: {
+  dailyCosts: DailyCost[];
+  costPerDay: CostPerDay;
+}) {
+  const chart = createCostChart(dailyCosts, costPerDay.amount);
+  return (
+    <View accessible role="img" aria-label={formatCostChartSummary(chart, costPerDay)}>
       <View style={styles.legend}>
-        <Text variant="caption" weight="medium" tone="accent">
-          - - Average
-        </Text>
+        <View style={styles.averageKey}>
+          <DashedLine width={15} />
+          <Text variant="caption" weight="medium" tone="accent">
+            {`${costPerDay.dayCount}-day average`}
+          </Text>
+        </View>
         {chart.creditDayCount > 0 && (
           <Text variant="caption" weight="medium" tone="gain">
             Credits point down
@@ -59,9 +75,7 @@ export function CostChart({ dailyCosts, average }: { dailyCosts: DailyCost[]; av
           <Bar key={bar.startsAt} bar={bar} axisY={chart.axisOffset * PLOT_HEIGHT} />
         ))}
         <View style={[styles.averageLine, { top: chart.averageOffset * PLOT_HEIGHT - 1 }]}>
-          <Svg width="100%" height={2}>
-            <Line x1={0} x2="100%" y1={1} y2={1} stroke={colors.accent} strokeDasharray="3 3" />
-          </Svg>
+          <DashedLine width="100%" />
         </View>
       </View>
       <View style={styles.axis}>
@@ -77,7 +91,14 @@ export function CostChart({ dailyCosts, average }: { dailyCosts: DailyCost[]; av
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  plot: { height: PLOT_HEIGHT, flexDirection: 'row', gap: 3, marginVertical: 6 },
+  averageKey: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  plot: {
+    height: PLOT_HEIGHT,
+    flexDirection: 'row',
+    gap: 3,
+    marginTop: spacing.sm,
+    marginBottom: 6,
+  },
   bar: { flex: 1, borderRadius: 2.5 },
   averageLine: { position: 'absolute', left: 0, right: 0 },
   axis: { flexDirection: 'row', gap: spacing.sm },

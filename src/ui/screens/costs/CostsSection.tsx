@@ -4,7 +4,6 @@ import { isNegative } from 'dinero.js';
 import type { ChargeSummary } from '../../../domain/costs/summarize-charges';
 import { formatCost, formatCostParts } from '../../../format/charge-text';
 import { formatDayAndMonth } from '../../../format/dates';
-import { formatCount } from '../../../format/text';
 import { selectAccountData, selectIsConnected } from '../../../state/app-state';
 import { spacing } from '../../../theme/layout';
 import { HeroFigure } from '../../components/HeroFigure';
@@ -19,7 +18,7 @@ import { ExcludedRowsNote } from './ExcludedRowsNote';
 import { MarketSplit } from './MarketSplit';
 import { useChargeSummary } from './use-charge-summary';
 
-function CostPerDay({ summary: { costPerDay, dailyCosts } }: { summary: ChargeSummary }) {
+function CostPerDayFigure({ costPerDay }: Pick<ChargeSummary, 'costPerDay'>) {
   const period = useAppState((state) => {
     const fetchedAt = selectAccountData(state).transactionsFetchedAt ?? state.now;
     const isCurrent = isSameDay(fetchedAt, state.now);
@@ -34,17 +33,15 @@ function CostPerDay({ summary: { costPerDay, dailyCosts } }: { summary: ChargeSu
       />
     );
   }
-  const { amount, dayCount } = costPerDay;
+  const { amount } = costPerDay;
   const isCredit = isNegative(amount);
   const { major, minor } = formatCostParts(amount);
-  const isPartPeriod = dayCount < dailyCosts.length;
   return (
     <HeroFigure
       label={`Overnight ${isCredit ? 'credit' : 'charges'}, ${period}`}
       major={major}
       minor={`${minor} a day`}
       tone={getCostTone(amount)}
-      caption={isPartPeriod ? `Over ${formatCount(dayCount, 'day')} from the first charge` : ''}
     />
   );
 }
@@ -60,8 +57,8 @@ export function CostsSection() {
   return (
     <Stack gap={spacing.md}>
       <ChargesNotice />
-      <CostPerDay summary={summary} />
-      {costPerDay && <CostChart dailyCosts={dailyCosts} average={costPerDay.amount} />}
+      <CostPerDayFigure costPerDay={costPerDay} />
+      {costPerDay && <CostChart dailyCosts={dailyCosts} costPerDay={costPerDay} />}
       {costPerDay && <MarketSplit subjectCosts={compactBySubject} />}
       <ExcludedRowsNote totals={totals} />
       <NavigationRow

@@ -1,10 +1,10 @@
-import { isZero } from 'dinero.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ChargeEntry } from '../../../domain/costs/charge-entries';
-import type { ChargeDay, ChargeMonth } from '../../../domain/costs/charge-history';
-import { formatChargeEntry, formatCost, formatExcludedRows } from '../../../format/charge-text';
-import { formatMonth, formatWeekdayDate } from '../../../format/dates';
+import type { ChargeDay } from '../../../domain/costs/charge-history';
+import type { Timestamp } from '../../../domain/time';
+import { formatChargeEntry, formatCost } from '../../../format/charge-text';
+import { formatWeekdayDate } from '../../../format/dates';
 import { spacing } from '../../../theme/layout';
 import { Row } from '../../components/Row';
 import { SplitLine } from '../../components/SplitLine';
@@ -12,46 +12,7 @@ import { joinSpokenParts } from '../../components/spoken-label';
 import { Text } from '../../components/Text';
 import { getCostTone } from './cost-tone';
 import type { HistoryItem } from './history-items';
-
-function MonthHeader({ month: { startsAt, totals } }: { month: ChargeMonth }) {
-  const { overnight, commission, stopPremium, total } = totals;
-  const breakdown = [
-    `Overnight ${formatCost(overnight)}`,
-    !isZero(commission) && `Commission ${formatCost(commission)}`,
-    !isZero(stopPremium) && `Stop premiums ${formatCost(stopPremium)}`,
-  ].filter((part) => part !== false);
-  const details = [
-    breakdown.length > 1 ? breakdown.join(' · ') : undefined,
-    formatExcludedRows(totals),
-  ];
-  const title = formatMonth(startsAt);
-  return (
-    <View
-      accessible
-      role="heading"
-      aria-label={joinSpokenParts([title, formatCost(total), ...details])}
-      style={styles.month}
-    >
-      <SplitLine
-        start={
-          <Text variant="heading" role="none">
-            {title}
-          </Text>
-        }
-        end={
-          <Text variant="heading" role="none" tone={getCostTone(total)} isTabular>
-            {formatCost(total)}
-          </Text>
-        }
-      />
-      {details.filter(Boolean).map((detail) => (
-        <Text key={detail} variant="small" tone="muted">
-          {detail}
-        </Text>
-      ))}
-    </View>
-  );
-}
+import { MonthHeader } from './MonthHeader';
 
 function DayHeader({ day: { startsAt, totals } }: { day: ChargeDay }) {
   const date = formatWeekdayDate(startsAt);
@@ -80,10 +41,21 @@ function EntryRow({ entry }: { entry: ChargeEntry }) {
   return <Row {...formatChargeEntry(entry)} valueTone={valueTone} />;
 }
 
-export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem }) {
+interface HistoryRowProps {
+  item: HistoryItem;
+  onExpandedChange: (monthStart: Timestamp, isExpanded: boolean) => void;
+}
+
+export const HistoryRow = memo(function HistoryRow({ item, onExpandedChange }: HistoryRowProps) {
   switch (item.kind) {
     case 'month':
-      return <MonthHeader month={item.month} />;
+      return (
+        <MonthHeader
+          month={item.month}
+          isExpanded={item.isExpanded}
+          onPress={() => onExpandedChange(item.month.startsAt, !item.isExpanded)}
+        />
+      );
     case 'day':
       return <DayHeader day={item.day} />;
     case 'entry':
@@ -92,6 +64,5 @@ export const HistoryRow = memo(function HistoryRow({ item }: { item: HistoryItem
 });
 
 const styles = StyleSheet.create({
-  month: { paddingTop: spacing.xxl },
-  day: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  day: { paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

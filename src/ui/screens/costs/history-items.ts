@@ -1,8 +1,9 @@
 import type { ChargeEntry } from '../../../domain/costs/charge-entries';
 import type { ChargeDay, ChargeMonth } from '../../../domain/costs/charge-history';
+import type { Timestamp } from '../../../domain/time';
 
 export type HistoryItem = { key: string } & (
-  | { kind: 'month'; month: ChargeMonth }
+  | { kind: 'month'; month: ChargeMonth; isExpanded: boolean }
   | { kind: 'day'; day: ChargeDay }
   | { kind: 'entry'; entry: ChargeEntry }
 );
@@ -15,10 +16,19 @@ function listDayItems(day: ChargeDay): HistoryItem[] {
   return [{ kind: 'day', key: `day ${day.startsAt}`, day }, ...entryItems];
 }
 
-/** Flattens months, days and entries into the items of one virtualised list. */
-export function listHistoryItems(months: readonly ChargeMonth[]): HistoryItem[] {
-  return months.flatMap((month): HistoryItem[] => [
-    { kind: 'month', key: `month ${month.startsAt}`, month },
-    ...month.days.flatMap(listDayItems),
-  ]);
+/**
+ * Flattens months, days and entries into the items of one virtualised list. The latest month is
+ * expanded and the others are collapsed, unless `isExpandedByMonthStart` says otherwise.
+ */
+export function listHistoryItems(
+  months: readonly ChargeMonth[],
+  isExpandedByMonthStart: Readonly<Record<Timestamp, boolean>>,
+): HistoryItem[] {
+  return months.flatMap((month, index): HistoryItem[] => {
+    const isExpanded = isExpandedByMonthStart[month.startsAt] ?? index === 0;
+    return [
+      { kind: 'month', key: `month ${month.startsAt}`, month, isExpanded },
+      ...(isExpanded ? month.days.flatMap(listDayItems) : []),
+    ];
+  });
 }

@@ -22,7 +22,7 @@ export function PlanEditor({ summary, choice }: PlanEditorProps) {
         <ChooseMarketCard />
         <PlanFields form={form} />
       </Stack>
-      <SizePlaceholder prompt="Choose a market and enter the money to put behind the trade." />
+      <SizePlaceholder prompt="Pick a market first" />
     </Stack>
   );
 }

@@ -3,6 +3,7 @@ import type { HoldingCost } from '../../../domain/costs/holding-cost';
 import type { PlanPreview } from '../../../domain/plan/calculate-plan';
 import type { PlanDistance } from '../../../domain/plan/plan-distance';
 import type { PlanTerms } from '../../../domain/plan/plan-terms';
+import type { Distance } from '../../../domain/risk/distance';
 import { formatCost } from '../../../format/charge-text';
 import { formatAccountDistance } from '../../../format/distance-text';
 import { formatMoney } from '../../../format/money';
@@ -17,11 +18,16 @@ import { ChangeRow } from '../../components/ChangeRow';
 import { Row } from '../../components/Row';
 
 function DistanceRow({ distance: { before, after, isEstimate } }: { distance: PlanDistance }) {
+  const formatFigure = (distance: Distance) =>
+    // The usual wording says "now", which would be untrue of a trade that is only planned.
+    distance.kind === 'atThreshold'
+      ? 'On call'
+      : formatAccountDistance(distance, 'marginCall', isEstimate).figure;
   return (
     <ChangeRow
       label="All markets to margin call"
-      before={formatAccountDistance(before, 'marginCall', isEstimate).figure}
-      after={formatAccountDistance(after, 'marginCall', isEstimate).figure}
+      before={formatFigure(before)}
+      after={formatFigure(after)}
       afterTone={after.kind === 'atThreshold' ? 'warning' : undefined}
     />
   );

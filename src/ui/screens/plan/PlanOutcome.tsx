@@ -68,7 +68,7 @@ function ValidPlan({ preview, form, accountType }: OutcomeProps & { preview: Pla
   function handleSaved(): void {
     Keyboard.dismiss();
     form.setAmountText('');
-    showToast({ message: `Plan saved. Now ${form.direction} ${figure} ${unit} at IG.` });
+    showToast({ message: 'Plan saved. Its cover is set when the position opens.' });
   }
 
   return (
@@ -97,10 +97,7 @@ function ValidPlan({ preview, form, accountType }: OutcomeProps & { preview: Pla
 /** `result` is null while an entry is missing or invalid. */
 export function PlanOutcome({ result, ...props }: OutcomeProps & { result: PlanResult | null }) {
   if (!result) {
-    const prompt =
-      props.form.amountText === ''
-        ? 'Enter the money to put behind the trade.'
-        : 'Complete the entries above.';
+    const prompt = props.form.amountText === '' ? 'Enter an amount' : 'Check the fields';
     return <SizePlaceholder prompt={prompt} />;
   }
   if (!result.isValid) return <RefusalBanner refusal={result.refusal} {...props} />;
