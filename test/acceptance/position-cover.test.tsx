@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectAccountData } from '../../src/state/app-state';
+import { PositionScreen } from '../../src/ui/screens/position/PositionScreen';
 import { openPosition, renderPosition, typeInField } from '../harness/position-screen';
-import { advanceClock, press, renderApp } from '../harness/render-app';
+import { advanceClock, press, renderApp, renderConnectedApp } from '../harness/render-app';
 import { createTestEnvironment } from '../harness/test-environment';
 
 const GSK_EPIC = 'KA.D.GSK.DAILY.IP';
@@ -88,10 +89,24 @@ test('a failed write keeps the text and saves nothing', async () => {
   await typeInField('Amount', '600');
   storageFaults.save = true;
   await press('Set aside £600');
-  await screen.findByText(/saved/i);
+  await screen.findByText(/^Couldn’t save to this phone/);
   expect(getField('Amount')).toHaveDisplayValue('600');
   expect(screen.queryByText('£600 set aside')).toBeNull();
   expect(listSavedAmounts(app)).toEqual([]);
+});
+
+test('the check for missing cover opens the editor with its amount focused', async () => {
+  await renderConnectedApp({ fixture: 'cover-half' });
+  await press(/^1 position has no cover/);
+  expect(await screen.findByLabelText('Amount')).toHaveProp('autoFocus', true);
+  expect(screen.getByLabelText('Cover presets')).toBeOnTheScreen();
+});
+
+test('going back with typed text asks before discarding it', async () => {
+  await renderGsk();
+  await typeInField('Amount', '600');
+  act(() => screen.UNSAFE_getByType(PositionScreen).props.navigation.goBack());
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('Undo restores a removed cover', async () => {

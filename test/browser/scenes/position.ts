@@ -55,6 +55,16 @@ export const scenes = {
     ig.setStop({ dealId: 'POSITION1', level: 1600 });
     ig.setLimit({ dealId: 'POSITION1', level: 1510 });
   }),
+  closed: async (preview) => {
+    const { ig, page } = preview;
+    await preview.connect({ fixture: 'one-long' });
+    ig.closePosition({ dealId: 'POSITION1' });
+    ig.holdResponses({ route: 'positions' });
+    await page.getByRole('button', { name: 'Refresh', exact: true }).click();
+    await openPosition(preview, /^FTSE 100/);
+    ig.releaseResponses({});
+    await preview.waitForText('This position has closed');
+  },
   extreme: createScene('extreme', /^[^,]{60}/),
   'funding-rates': async (preview) => {
     await preview.connect();

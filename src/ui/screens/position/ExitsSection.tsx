@@ -42,7 +42,7 @@ function formatPremiumNote({ stop, terms }: PositionValuation): string | null {
   if (!stop?.premium) return null;
   if (!stop.premium.isKnown) return 'IG’s premium is unknown, so it isn’t included.';
   const premium = createMoney(stop.premium.value, terms.accountCurrency);
-  return `Includes IG’s ${formatMoney(premium)} premium, charged only if it triggers.`;
+  return `Includes IG’s ${formatMoney(premium)} premium if it triggers.`;
 }
 
 function ExitRow({ notes, ...text }: RowTextProps & { notes: string[] }) {

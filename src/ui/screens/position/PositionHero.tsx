@@ -40,7 +40,7 @@ function ProfitLoss({ profitLoss }: { profitLoss: Figure<Money> }) {
 }
 
 function formatExposure({ terms, notional, margin, price }: PositionValuation): string {
-  if (!terms.isLinear) return 'Exposure and margin aren’t calculated for this product';
+  if (!terms.isLinear) return 'No exposure or margin figure for this product';
   if (!notional.isKnown)
     return `Exposure and margin unknown · ${formatUnknownReason(notional.reason)}`;
   const exposure = `Exposure ${price.source === 'live' ? '' : 'about '}${formatMoney(notional.value)}`;

@@ -24,7 +24,8 @@ export function PriceSection({ price, editor, onFocus }: PriceSectionProps) {
       <Row label="Price used" detail={source} value={formatPrice(price.value)} />
       <NumberField
         label="Your price"
-        hint="Type the price from IG’s own platform for closer estimates. It is used until IG sends one."
+        placeholder={formatPrice(price.value)}
+        hint="Type a newer price for closer estimates. It is used until IG sends one."
         autoFocus={editor.isOpen}
         onFocus={() => {
           editor.open();

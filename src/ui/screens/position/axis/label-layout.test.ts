@@ -3,19 +3,17 @@ import { LABEL_GAP, layOutLabels } from './label-layout';
 
 const TOLERANCE = 1e-6;
 
-const layoutArbitrary = fc
-  .integer({ min: 200, max: 600 })
-  .chain((axisWidth) =>
-    fc
-      .array(
-        fc.record({
-          anchorX: fc.integer({ min: 0, max: axisWidth }),
-          width: fc.integer({ min: 10, max: axisWidth }),
-        }),
-        { maxLength: 6 },
-      )
-      .map((input) => ({ input, axisWidth, labels: layOutLabels(input, axisWidth) })),
-  );
+const layoutArbitrary = fc.integer({ min: 200, max: 600 }).chain((axisWidth) =>
+  fc
+    .array(
+      fc.record({
+        anchorX: fc.integer({ min: 0, max: axisWidth }),
+        width: fc.integer({ min: 10, max: axisWidth }),
+      }),
+      { maxLength: 6 },
+    )
+    .map((input) => ({ input, axisWidth, labels: layOutLabels(input, axisWidth) })),
+);
 
 function assertForEveryLayout(check) {
   fc.assert(fc.property(layoutArbitrary, check), { seed: 1, numRuns: 1000 });

@@ -5,6 +5,7 @@ import type { CoverValuation } from '../../../../domain/cover/cover-valuation';
 import { formatTrimmedMoney } from '../../../../format/money';
 import { removeCover, saveCovers } from '../../../../state/covers';
 import { useExampleControls } from '../../../app/example-context';
+import { useShowToast } from '../../../components/ToastProvider';
 import { useApp } from '../../../hooks/use-app';
 import { useLinkedFields } from '../../../hooks/use-linked-fields';
 import { useSave } from '../../../hooks/use-save';
@@ -22,6 +23,7 @@ export interface CoverEditor extends Editor {
 export function useCoverEditor(position: PositionSummary, isInitiallyOpen: boolean): CoverEditor {
   const { dealId, valuation, cover: savedCover } = position;
   const app = useApp();
+  const showToast = useShowToast();
   const { leaveExample } = useExampleControls();
   const { saveWithUndo, isSaving } = useSave();
   const fields = useLinkedFields<CoverField>();
@@ -52,8 +54,12 @@ export function useCoverEditor(position: PositionSummary, isInitiallyOpen: boole
   }
 
   function remove() {
-    if (app.isExample) leaveExample('connect');
-    else saveWithUndo(() => removeCover(app, dealId), 'Cover removed', close);
+    if (app.isExample) {
+      const action = { label: 'Connect to save', onPress: () => leaveExample('connect') };
+      showToast({ message: 'The example can’t be changed.', action });
+    } else {
+      saveWithUndo(() => removeCover(app, dealId), 'Cover removed', close);
+    }
   }
 
   const cover = source ? typedCover : savedCover;
