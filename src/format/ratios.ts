@@ -32,10 +32,15 @@ export function formatMarginLevel(percent: Numeric): string {
   return `${formatNumber(percent, { maxDecimals: 0, rounding: 'floor' })}%`;
 }
 
-/** "10%", "12.5%", "0.25%": rounded down, so that only full cover reads "100%". */
+/**
+ * "10%", "12.5%", "0.25%". It rounds to the nearest, because 25% that was rounded to a minor unit
+ * can be 24.9999%. Only full cover reads "100%".
+ */
 export function formatCoverPercent(percent: Numeric): string {
-  const maxDecimals = convertToDecimal(percent).isLessThan(10) ? 2 : 1;
-  return `${formatNumber(percent, { maxDecimals, rounding: 'floor' })}%`;
+  const value = convertToDecimal(percent);
+  const maxDecimals = value.isLessThan(10) ? 2 : 1;
+  const rounding = value.isGreaterThan(99.9) ? 'floor' : 'nearest';
+  return `${formatNumber(value, { maxDecimals, rounding })}%`;
 }
 
 /** "2.00×" */
