@@ -18,7 +18,7 @@ export function BulkCoverNotes({ proposal, skipped }: BulkCoverNotesProps) {
         <Banner
           status="warning"
           title="That’s more than you have"
-          message="Choose less cover, or deposit the shortfall at IG."
+          message="Choose less cover to avoid a shortfall."
         />
       )}
       {raisedCount > 0 && (

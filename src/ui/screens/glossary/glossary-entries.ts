@@ -52,6 +52,8 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
       'A buy and a sell in the same market. IG may hold less margin for the pair than for each alone.',
   },
   distances: {
+    Distance:
+      'The price move that would bring a margin call, when IG can ask for more money, or close-out, when it starts closing your positions.',
     'If all markets go against you':
       'How far every market you hold would have to move at once, each the way that hurts most, to reach a margin call or close-out.',
     'If only one market moves':
@@ -121,10 +123,10 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
       'An estimate from one charge that IG made for several markets together. It never replaces a rate you entered.',
     'Admin fee': 'IG’s own part of overnight funding, which it lists separately for some markets.',
     'Borrowing fee': 'A daily charge for borrowing a share that you have sold short.',
-    Commission: 'A charge for opening or closing a share CFD. It is not in the cost a day.',
+    Commission: 'A charge for opening or closing a share CFD. It is not an overnight charge.',
     'Stop premium':
-      'What IG charges when a guaranteed stop is triggered. It is not in the cost a day.',
-    'Cost a day':
+      'What IG charges when a guaranteed stop is triggered. It is not an overnight charge.',
+    'Overnight charges a day':
       'Your funding, admin fees and borrowing fees over the last 30 days, less any credits, as a daily average.',
     'Dated contract':
       'A future or forward with an expiry date. It has no overnight funding, because the cost is in its price. A daily bet has funding instead.',

@@ -18,8 +18,9 @@ const BANNER_BY_STATE = {
   closeOut: { status: 'danger', title: 'At close-out' },
 } as const;
 
-function Totals({ summary: { exposure, funds, valuation } }: { summary: AccountSummary }) {
+function Totals({ summary: { exposure, funds, valuation, risk } }: { summary: AccountSummary }) {
   const { profitLoss } = valuation;
+  const leftOutCount = risk.leftOut.positions.totalCount;
   return (
     <Stack gap={spacing.xs}>
       <StatGroup>
@@ -34,9 +35,9 @@ function Totals({ summary: { exposure, funds, valuation } }: { summary: AccountS
           tone={getProfitLossTone(profitLoss)}
         />
       </StatGroup>
-      {!exposure.isComplete && (
+      {leftOutCount > 0 && (
         <Text variant="caption" tone="muted">
-          Exposure may be higher: not all positions are valued.
+          {`Exposure and distances don’t fully count ${formatCount(leftOutCount, 'position')}.`}
         </Text>
       )}
     </Stack>

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { setCovers } from '../harness/launch-store';
+import { openTab, press, pullToRefresh, renderConnectedApp } from '../harness/render-app';
+
+async function openPositions(options) {
+  const environment = await renderConnectedApp(options);
+  await openTab('Positions');
+  await screen.findByText('Set all cover');
+  return environment;
+}
+
+/** FlashList recycles its cells, so a row's position on screen is its cell's `index`. */
+function getCellIndex(element) {
+  return element.props.index ?? getCellIndex(element.parent);
+}
+
+function getRowNames() {
+  return screen
+    .getAllByRole('button', { name: /, (Buy|Sell) / })
+    .sort((a, b) => getCellIndex(a) - getCellIndex(b))
+    .map((row) => row.props.accessibilityLabel.split(',')[0]);
+}
+
+test('positions are listed nearest to close-out first', async () => {
+  await openPositions();
+  expect(getRowNames().slice(0, 3)).toEqual(['FTSE 100', 'US 500', 'Germany 40']);
+});
+
+test('sorting by P/L lists the largest loss first', async () => {
+  await openPositions();
+  await press(/^Sorted by/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Worst P/L' }));
+  expect(getRowNames().slice(0, 3)).toEqual(['US 500', 'Apple Inc', 'GSK PLC']);
+});
+
+test('a cover edit does not render the row of another position', async () => {
+  const { app } = await openPositions();
+  const getRowProps = () => screen.getByRole('button', { name: /^Spot Gold/ }).props;
+  const propsBefore = getRowProps();
+  await act(() => setCovers(app, { POSITION1: 4000 }));
+  expect(screen.getByText('£4,000 · 10% cover')).toBeOnTheScreen();
+  expect(getRowProps()).toBe(propsBefore);
+});
+
+test('an incomplete exposure is labelled', async () => {
+  await openPositions({ fixture: 'option' });
+  expect(screen.getByText('Known exposure')).toBeOnTheScreen();
+});
+
+test('a pull that returns an unreadable row says so', async () => {
+  const { ig } = await openPositions();
+  ig.injectFault({ name: 'malformed-row' });
+  await pullToRefresh();
+  expect(screen.getByText('1 position couldn’t be read')).toBeOnTheScreen();
+});
+
+test('an explain button opens only its topic', async () => {
+  await openPositions();
+  await press('About distances');
+  expect(await screen.findByText('Cover is not ring-fenced')).toBeOnTheScreen();
+  expect(screen.queryByText('Admin fee')).toBeNull();
+});
+
+test('a glossary topic leads to all terms', async () => {
+  await openPositions();
+  await press('About distances');
+  await press('See all terms');
+  expect(await screen.findByText('Admin fee')).toBeOnTheScreen();
+});
