@@ -29,9 +29,7 @@ interface OptionSheetProps<Item extends Option> {
 
 function filterOptions<Item extends Option>(options: readonly Item[], query: string): Item[] {
   const words = query.toLowerCase().split(/\s+/);
-  return options.filter(({ label, detail }) =>
-    words.every((word) => `${label} ${detail}`.toLowerCase().includes(word)),
-  );
+  return options.filter(({ label }) => words.every((word) => label.toLowerCase().includes(word)));
 }
 
 /** A searchable, virtualised choice in a native sheet. It is open for as long as it is mounted. */

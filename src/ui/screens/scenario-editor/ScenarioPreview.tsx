@@ -11,6 +11,7 @@ import {
   formatStressState,
 } from '../../../format/stress-text';
 import { ChangeRow } from '../../components/ChangeRow';
+import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppState } from '../../hooks/use-app';
 import { OutcomeRows } from '../stress/OutcomeRows';
@@ -32,18 +33,19 @@ export function ScenarioPreview({ control }: { control: ScenarioControl }) {
   const result = useMemo(() => summary && previewMoves(summary, moves), [summary, moves]);
   if (!summary || !result) return null;
   const { equity, marginLevelPercent } = summary.valuation;
+  const { tone } = APPEARANCE_BY_STATE[result.state];
   return (
     <View>
       <SectionHeader
         title="On your account"
-        note={formatStressState(result)}
-        subtitle={`If your orders fill and ordinary stops don’t hold. ${formatStressCaveat(result)}`.trim()}
+        subtitle={`If orders fill and ordinary stops don’t hold. ${formatStressCaveat(result)}`.trim()}
       />
+      <Row label="Outcome" value={formatStressState(result)} valueTone={tone} />
       <ChangeRow
         label="Margin level"
         before={formatProjectedLevel(marginLevelPercent)}
         after={formatProjectedLevel(result.marginLevelPercent, result.isEstimate)}
-        afterTone={APPEARANCE_BY_STATE[result.state].tone}
+        afterTone={tone}
       />
       <OutcomeRows equityNow={equity} result={result} />
     </View>

@@ -1,4 +1,4 @@
-import type { Control, FieldErrors, ResolverResult } from 'react-hook-form';
+import type { Control, FieldError, FieldErrors, ResolverResult } from 'react-hook-form';
 import type { MoveTarget, SavedScenario, ScenarioMove } from '../../../domain/risk/scenario';
 import {
   MAX_SCENARIO_MOVE_COUNT,
@@ -52,7 +52,7 @@ export function resolveScenarioForm(
   savedScenarios: readonly SavedScenario[],
 ): ResolverResult<ScenarioValues, SavedScenario> {
   const errors: FieldErrors<ScenarioValues> = {};
-  const moveErrors: FieldErrors<MoveValues>[] = [];
+  const moveErrors: { percentText: FieldError }[] = [];
   const moves = values.moves.map(({ target, percentText }, index): ScenarioMove => {
     const parsed = parseMovePercent(percentText);
     if (parsed.isValid) return { target, movePercent: parsed.value.toFixed() };

@@ -19,8 +19,8 @@ function formatTitle(atRiskCount: number, positionCount: number): string {
 function formatSubtitle({ state, positionsAtRisk }: StressResult): string {
   if (state !== 'fine') return 'On a margin call, IG could close any open position.';
   return positionsAtRisk.length > 0
-    ? 'No margin call, but the loss would pass the cover you set.'
-    : 'No margin call, and no loss passes the cover you set.';
+    ? 'No margin call, but a loss passes its cover.'
+    : 'No margin call, and no loss passes its cover.';
 }
 
 export function AtRiskSection({ model, result }: { model: ProjectionModel; result: StressResult }) {

@@ -28,7 +28,7 @@ export function OutcomeRows({ equityNow, result }: { equityNow: Money; result: S
         <Row
           label="Deposit to end the call"
           value={estimateSign + formatMoney(depositNeeded)}
-          valueDetail="if margin doesn’t shrink as prices fall"
+          valueDetail="if margin doesn’t shrink"
         />
       ) : (
         <Row label="Deposit needed" value="None" />

@@ -3,6 +3,8 @@ import { LinkButton } from '../../components/LinkButton';
 
 const INITIAL_ROW_COUNT = 6;
 const PAGE_ROW_COUNT = 25;
+/** A remainder of up to this many rows is shown instead of a link to it. */
+const MAX_EXTRA_ROW_COUNT = 2;
 
 interface PagedRowsProps<Item> {
   items: readonly Item[];
@@ -14,7 +16,8 @@ interface PagedRowsProps<Item> {
 
 /** Mounts only the first rows, so that the cost of a slider step is independent of account size. */
 export function PagedRows<Item>({ items, itemsName, renderItem }: PagedRowsProps<Item>) {
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_COUNT);
+  const rowCount = items.length <= rowLimit + MAX_EXTRA_ROW_COUNT ? items.length : rowLimit;
   const nextRowCount = Math.min(PAGE_ROW_COUNT, items.length - rowCount);
   return (
     <>
@@ -23,7 +26,7 @@ export function PagedRows<Item>({ items, itemsName, renderItem }: PagedRowsProps
         <LinkButton
           label={`Show ${nextRowCount} more`}
           spokenLabel={`Show ${nextRowCount} more ${itemsName}`}
-          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
+          onPress={() => setRowLimit(rowLimit + PAGE_ROW_COUNT)}
         />
       )}
     </>

@@ -82,12 +82,12 @@ export function ThresholdsEditor() {
     >
       <FiguresNotice />
       <Text tone="muted">
-        {`The margin levels that distances, alerts and the stress test use for ${accountName}. Changing them changes nothing at IG.`}
+        {`Distances, alerts and the stress test use these levels for “${accountName}”. Nothing changes at IG.`}
       </Text>
       <View>
         <FieldGroup
           error={(errors.marginCallPercent ?? errors.closeOutPercent)?.message}
-          hint={`IG’s levels for retail accounts are ${IG_LEVELS_TEXT}.`}
+          hint={`IG’s retail levels are ${IG_LEVELS_TEXT}.`}
         >
           <NumberField
             label="Margin call"

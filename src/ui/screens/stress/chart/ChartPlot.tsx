@@ -33,12 +33,12 @@ export const ChartPlot = memo(function ChartPlot({ layout }: { layout: ChartLayo
         />
       ))}
       {layout.now && <Circle cx={layout.now.x} cy={layout.now.y} r={4} fill={colors.text} />}
-      {layout.labels.map(({ text, tone, x, y, width }, index) => (
+      {layout.labels.map(({ text, tone, anchor, anchorX, y }, index) => (
         <SvgText
           key={index}
-          x={x + width / 2}
+          x={anchorX}
           y={y + fontSize}
-          textAnchor="middle"
+          textAnchor={anchor}
           fontFamily={fontFamilies.medium}
           fontSize={fontSize}
           fill={colors[tone]}

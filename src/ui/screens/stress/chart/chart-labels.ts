@@ -3,61 +3,82 @@ import { spacing } from '../../../../theme/layout';
 import { typography } from '../../../../theme/typography';
 import type { Box, LabelRequest, Point } from './label-layout';
 
-export interface ChartLabel {
+const WIDTH_FRACTION_BY_ANCHOR = { start: 0, middle: 0.5, end: 1 };
+
+type Anchor = keyof typeof WIDTH_FRACTION_BY_ANCHOR;
+
+interface LabelContent {
   text: string;
   tone: Tone;
 }
 
-const LABEL_HEIGHT = typography.caption.lineHeight;
-/** An upper estimate for the caption font, because SVG text cannot be measured before it is drawn. */
-const CHARACTER_WIDTH = 6.2;
-const TEXT_PADDING = 8;
-const POINT_CLEARANCE = 4;
+interface ChartLabel extends LabelContent, Box {
+  anchor: Anchor;
+  anchorX: number;
+}
 
-function createBox(text: string, getOrigin: (width: number) => Point): Box {
-  const width = text.length * CHARACTER_WIDTH + TEXT_PADDING;
-  return { ...getOrigin(width), width, height: LABEL_HEIGHT };
+const LABEL_HEIGHT = typography.caption.lineHeight;
+// Estimates for the caption font, because SVG text cannot be measured before it is drawn.
+const LETTER_WIDTH = 6.6;
+const FIGURE_WIDTH = 9;
+/** The vertical distances from a point at which its label is tried. */
+const POINT_CLEARANCES = [4, 12];
+
+function createLabel(
+  content: LabelContent,
+  anchor: Anchor,
+  anchorX: number,
+  y: number,
+): ChartLabel {
+  const width = [...content.text].reduce(
+    (total, character) => total + (/[\d%+−]/.test(character) ? FIGURE_WIDTH : LETTER_WIDTH),
+    0,
+  );
+  const x = anchorX - width * WIDTH_FRACTION_BY_ANCHOR[anchor];
+  return { ...content, anchor, anchorX, x, y, width, height: LABEL_HEIGHT };
 }
 
 /** Prefers the right end of the band, then its left end, then its centre. */
-export function requestBandLabel(label: ChartLabel, band: Box): LabelRequest<ChartLabel> {
+export function requestBandLabel(content: LabelContent, band: Box): LabelRequest<ChartLabel> {
   const y = band.y + 1.5;
-  const candidates = [1, 0, 0.5].map((fraction) =>
-    createBox(label.text, (width) => ({
-      x: spacing.xs + (band.width - width - spacing.sm) * fraction,
-      y,
-    })),
-  );
-  return { label, candidates, isRequired: true };
+  const candidates = [
+    createLabel(content, 'end', band.width - spacing.sm, y),
+    createLabel(content, 'start', spacing.sm, y),
+    createLabel(content, 'middle', band.width / 2, y),
+  ];
+  return { candidates, isRequired: true };
 }
 
-/** Tries each corner of `point`, then directly above and below it. */
+/** Tries each corner of `point`, then above and below it, then the same further away. */
 export function requestPointLabel(
-  label: ChartLabel,
+  content: LabelContent,
   { x, y }: Point,
   isRequired: boolean,
 ): LabelRequest<ChartLabel> {
-  const above = y - LABEL_HEIGHT - POINT_CLEARANCE;
-  const below = y + POINT_CLEARANCE;
-  const anchors = [
-    { fraction: 1, y: above },
-    { fraction: 0, y: above },
-    { fraction: 0, y: below },
-    { fraction: 1, y: below },
-    { fraction: 0.5, y: above - spacing.xs },
-    { fraction: 0.5, y: below + spacing.sm },
-  ];
-  const candidates = anchors.map((anchor) =>
-    createBox(label.text, (width) => ({ x: x - width * anchor.fraction, y: anchor.y })),
-  );
-  return { label, candidates, isRequired };
+  const candidates = POINT_CLEARANCES.flatMap((clearance) => {
+    const above = y - LABEL_HEIGHT - clearance;
+    const below = y + clearance;
+    return [
+      createLabel(content, 'end', x - spacing.xs, above),
+      createLabel(content, 'start', x + spacing.xs, above),
+      createLabel(content, 'start', x + spacing.xs, below),
+      createLabel(content, 'end', x - spacing.xs, below),
+      createLabel(content, 'middle', x, above),
+      createLabel(content, 'middle', x, below),
+      createLabel(content, 'start', x - spacing.lg, below),
+      createLabel(content, 'end', x + spacing.lg, below),
+    ];
+  });
+  return { candidates, isRequired };
 }
 
-/** Centres the label below `x`, moved inwards where it would pass an edge of `axis`. */
-export function requestTickLabel(text: string, x: number, axis: Box): LabelRequest<ChartLabel> {
-  const box = createBox(text, (width) => ({
-    x: Math.min(Math.max(0, x - width / 2), Math.floor(axis.width - width)),
-    y: axis.y + axis.height - LABEL_HEIGHT,
-  }));
-  return { label: { text, tone: 'muted' }, candidates: [box], isRequired: true };
+/** Centres the label below `x`, or aligns it with the edge of `bounds` that it would pass. */
+export function requestTickLabel(text: string, x: number, bounds: Box): LabelRequest<ChartLabel> {
+  const content = { text, tone: 'muted' } as const;
+  const y = bounds.height - LABEL_HEIGHT;
+  const centred = createLabel(content, 'middle', x, y);
+  if (centred.x < 0) return { candidates: [createLabel(content, 'start', 0, y)], isRequired: true };
+  const isPastRightEdge = centred.x + centred.width > bounds.width;
+  const label = isPastRightEdge ? createLabel(content, 'end', bounds.width - 1, y) : centred;
+  return { candidates: [label], isRequired: true };
 }

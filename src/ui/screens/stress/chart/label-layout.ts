@@ -8,10 +8,9 @@ export interface Box extends Point {
   height: number;
 }
 
-export interface LabelRequest<Label> {
-  label: Label;
+export interface LabelRequest<Label extends Box> {
   /** In order of preference. */
-  candidates: Box[];
+  candidates: Label[];
   /** A required label may cross the line when no candidate avoids it. Any other is dropped. */
   isRequired: boolean;
 }
@@ -44,14 +43,14 @@ function sampleLine(vertices: readonly Point[]): Point[] {
 }
 
 /** Positions labels in order, inside `bounds`, clear of each other and of the line. */
-export function layOutLabels<Label>(
+export function layOutLabels<Label extends Box>(
   requests: readonly LabelRequest<Label>[],
   lineVertices: readonly Point[],
   bounds: Box,
-): (Label & Box)[] {
+): Label[] {
   const linePoints = sampleLine(lineVertices);
-  const labels: (Label & Box)[] = [];
-  for (const { label, candidates, isRequired } of requests) {
+  const labels: Label[] = [];
+  for (const { candidates, isRequired } of requests) {
     const freeBoxes = candidates.filter(
       (box) => containsBox(bounds, box) && !labels.some((other) => areBoxesOverlapping(box, other)),
     );
@@ -59,7 +58,7 @@ export function layOutLabels<Label>(
       (box) => !linePoints.some((point) => containsPoint(box, point)),
     );
     const box = clearBox ?? (isRequired ? freeBoxes[0] : undefined);
-    if (box) labels.push({ ...label, ...box });
+    if (box) labels.push(box);
   }
   return labels;
 }
