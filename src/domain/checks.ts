@@ -1,6 +1,7 @@
 import { indexBy } from './collections';
 import { getFundingRateKey } from './costs/funding-rate';
 import type { HoldingCost } from './costs/holding-cost';
+import { isRateMissing } from './costs/missing-rates';
 import type { Cover } from './cover/cover';
 import type { CoverValuation } from './cover/cover-valuation';
 import type { DetachedCover } from './cover/detached-covers';
@@ -90,7 +91,7 @@ function checkPositions({ positions }: CheckInput): Check[] {
   const uncovered = positions.filter(({ cover }) => !cover);
   const unpriced = positions.filter(({ valuation }) => valuation.price.source !== 'live');
   const withoutRateByKey = indexBy(
-    positions.filter(({ cost }) => cost.kind === 'unknown' && cost.reason === 'fundingRateMissing'),
+    positions.filter(({ cost }) => isRateMissing(cost)),
     ({ valuation: { position } }) =>
       getFundingRateKey({ epic: position.instrument.epic, direction: position.direction }),
   );

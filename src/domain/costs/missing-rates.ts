@@ -13,7 +13,11 @@ export function isRateMissing(cost: HoldingCost): boolean {
   return cost.kind === 'unknown' && cost.reason === 'fundingRateMissing';
 }
 
-/** Sorted by `key`, so that a price change does not reorder the groups. */
+function getSortKey({ key, valuations }: RateGroup): string {
+  return `${valuations[0].position.instrument.name.toLowerCase()} ${key}`;
+}
+
+/** Sorted by market name, so that a price change does not reorder the groups. */
 export function groupPositionsWithoutRate(
   positions: readonly { valuation: PositionValuation; cost: HoldingCost }[],
 ): RateGroup[] {
@@ -26,5 +30,5 @@ export function groupPositionsWithoutRate(
     .flatMap(([key, [first, ...others]]): RateGroup | [] =>
       first ? { key, valuations: [first, ...others] } : [],
     )
-    .sort((a, b) => (a.key < b.key ? -1 : 1));
+    .sort((a, b) => (getSortKey(a) < getSortKey(b) ? -1 : 1));
 }

@@ -55,6 +55,7 @@ export const scenes = {
     ig.setStop({ dealId: 'POSITION1', level: 1600 });
     ig.setLimit({ dealId: 'POSITION1', level: 1510 });
   }),
+  stale: createScene('one-long', /^FTSE 100/, (ig) => ig.injectFault({ name: 'bad-gateway' })),
   closed: async (preview) => {
     const { ig, page } = preview;
     await preview.connect({ fixture: 'one-long' });

@@ -1,5 +1,6 @@
 import { isNegative } from 'dinero.js';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Figure } from '../../../domain/figure';
 import type { Money } from '../../../domain/money';
 import type { PositionValuation } from '../../../domain/valuation/position-valuation';
@@ -39,14 +40,14 @@ function ProfitLoss({ profitLoss }: { profitLoss: Figure<Money> }) {
   return <HeroFigure label={label} tone={getProfitLossTone(profitLoss.value)} {...parts} />;
 }
 
-function formatExposure({ terms, notional, margin, price }: PositionValuation): string {
-  if (!terms.isLinear) return 'No exposure or margin figure for this product';
+function listExposureParts({ terms, notional, margin, price }: PositionValuation): string[] {
+  if (!terms.isLinear) return ['No exposure or margin figure for this product'];
   if (!notional.isKnown)
-    return `Exposure and margin unknown · ${formatUnknownReason(notional.reason)}`;
-  const exposure = `Exposure ${price.source === 'live' ? '' : 'about '}${formatMoney(notional.value)}`;
+    return ['Exposure and margin unknown ·', formatUnknownReason(notional.reason)];
+  const exposure = `Exposure ${price.source === 'live' ? '' : 'about '}${formatMoney(notional.value)}\u00A0·`;
   return margin.isKnown
-    ? `${exposure} · margin\u00A0about\u00A0${formatMoney(margin.value)}`
-    : `${exposure} · margin unknown · ${formatUnknownReason(margin.reason)}`;
+    ? [exposure, `margin about ${formatMoney(margin.value)}`]
+    : [exposure, 'margin unknown ·', formatUnknownReason(margin.reason)];
 }
 
 function formatConversion({ position, terms }: PositionValuation): string | null {
@@ -72,7 +73,11 @@ export const PositionHero = memo(function PositionHero({
       )}
       <ProfitLoss profitLoss={valuation.profitLoss} />
       <Stack gap={spacing.xs}>
-        <Footnote text={formatExposure(valuation)} />
+        <View accessible style={styles.parts}>
+          {listExposureParts(valuation).map((part) => (
+            <Footnote key={part} text={part} />
+          ))}
+        </View>
         {conversion ? <Footnote text={conversion} /> : null}
         {isDatedContract(instrument) && (
           <Footnote text={`Expires ${formatExpiry(instrument.expiry)}`} />
@@ -80,4 +85,8 @@ export const PositionHero = memo(function PositionHero({
       </Stack>
     </Stack>
   );
+});
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 });
