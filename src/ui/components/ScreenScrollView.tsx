@@ -19,6 +19,8 @@ export function ScreenScrollView(props: ScrollViewProps & { ref?: ScreenScrollRe
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + CARET_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      // A hardware keyboard can then scroll a screen that has no controls.
+      tabIndex={0}
       {...props}
     />
   );
