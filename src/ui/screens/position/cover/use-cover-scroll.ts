@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type LayoutChangeEvent, type TextInput } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
@@ -6,11 +6,11 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 export function useCoverScroll(isOpen: boolean) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const amountInputRef = useRef<TextInput>(null);
-  const sectionY = useRef(0);
+  const [sectionY, setSectionY] = useState(0);
 
   useEffect(() => {
     if (!isOpen) return undefined;
-    const scrollToSection = () => scrollRef.current?.scrollTo({ y: sectionY.current });
+    const scrollToSection = () => scrollRef.current?.scrollTo({ y: sectionY });
     const frame = requestAnimationFrame(scrollToSection);
     // The scroll view's own keyboard avoidance interrupts the first scroll. It is left in charge of
     // the lower fields, which large text can push under the keyboard.
@@ -21,10 +21,10 @@ export function useCoverScroll(isOpen: boolean) {
       cancelAnimationFrame(frame);
       subscription.remove();
     };
-  }, [isOpen]);
+  }, [isOpen, sectionY]);
 
   function handleSectionLayout({ nativeEvent }: LayoutChangeEvent) {
-    sectionY.current = nativeEvent.layout.y;
+    setSectionY(nativeEvent.layout.y);
   }
 
   return { scrollRef, amountInputRef, handleSectionLayout };
