@@ -20,6 +20,12 @@ describe('Set all cover', () => {
     return environment;
   }
 
+  test('a typed leverage fills in its cover %', async () => {
+    await openEditor();
+    typeLeverage('4x');
+    expect(screen.getByLabelText('Cover')).toHaveDisplayValue('25');
+  });
+
   test('previews free to trade before saving', async () => {
     await openEditor({ fixture: 'shortfall' });
     typeLeverage('4x');
