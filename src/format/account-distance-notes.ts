@@ -30,6 +30,9 @@ function formatLeftOutDeals({ deals, unreadableCount, totalCount }: LeftOutDeals
 }
 
 function formatOrderDistance(risk: AccountRisk): string | null {
+  if (risk.distances.marginCall.kind === 'noMargin' && risk.model.valuation.orders.length > 0) {
+    return 'Your pending orders will need margin when they open. The stress test includes them.';
+  }
   // On a margin call, orders can still shorten the distance to close-out.
   const name = risk.state === 'fine' ? 'marginCall' : 'closeOut';
   const percent = getDistancePercent(risk.distancesWithOrders[name]);
@@ -39,7 +42,8 @@ function formatOrderDistance(risk: AccountRisk): string | null {
   ) {
     return null;
   }
-  const figure = formatDistancePercent(percent, isApproximateDistance(risk));
+  const isEstimate = isApproximateDistance(risk) || risk.leftOut.orders.totalCount > 0;
+  const figure = formatDistancePercent(percent, isEstimate);
   return `${figure} to ${name === 'marginCall' ? 'a margin call' : 'close-out'} if your pending orders open.`;
 }
 

@@ -11,11 +11,13 @@ interface CheckText {
   detail: string;
 }
 
+const MAX_NAME_COUNT = 2;
+
 function formatMarketNames(positions: readonly PositionValuation[]): string {
-  return formatNameList(
-    positions.map(({ position }) => position.instrument.name),
-    2,
-  );
+  const names = [...new Set(positions.map(({ position }) => position.instrument.name))];
+  const list = formatNameList(names, MAX_NAME_COUNT);
+  // The check's label counts positions, and "3 more" here counts markets.
+  return names.length > MAX_NAME_COUNT ? `${list} markets` : list;
 }
 
 /** "1 position and 2 orders" */

@@ -119,12 +119,17 @@ describe('distances', () => {
     expectLabel('Unknown, Some positions are left out');
   });
 
-  test('an account with only an order shows the distance once it opens', async () => {
+  test('with no margin in use, a pending order is said to need margin', async () => {
     const { ig } = await renderConnectedApp({ fixture: 'one-long' });
     ig.addOrder({ epic: FTSE_EPIC, direction: 'BUY', size: 5, level: 9900 });
     ig.closePosition({ dealId: 'POSITION1' });
     await pullToRefresh();
-    expectText(/to a margin call if your pending orders open/);
+    expectText(/^Your pending orders will need margin when they open/);
+  });
+
+  test('the distance with orders is an estimate when it leaves an order out', async () => {
+    await renderConnectedApp({ fixture: 'order-without-details' });
+    expectText('≈53.2% to a margin call if your pending orders open.');
   });
 });
 

@@ -35,7 +35,7 @@ export function DistanceSection({ risk }: { risk: AccountRisk }) {
       />
       <Stack>
         {risk.distances.marginCall.kind === 'noMargin' ? (
-          <Text tone="muted">No margin is in use, so there is no margin call to measure.</Text>
+          <Text tone="muted">No margin is in use, so there’s no distance to show.</Text>
         ) : (
           <>
             <AccountDistanceBar risk={risk} />
