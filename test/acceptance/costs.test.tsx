@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DAY_MS, HOUR_MS } from '../../src/domain/time';
 import { selectAccountData } from '../../src/state/app-state';
+import { commitSelectedAccount } from '../../src/state/app-store';
 import { NOW } from '../builders/domain';
 import { connectStore, launchStore } from '../harness/launch-store';
 import { countRequests, selectAccountById } from '../harness/plan-actions';
@@ -63,6 +64,22 @@ test('a failed first download is explained, with no figure', async () => {
 test('an account without charges says so', async () => {
   await renderCosts([]);
   expect(await screen.findByLabelText(/^Overnight charges, last 30 days, None/)).toBeOnTheScreen();
+});
+
+test('the cost is unknown when no row is recognised', async () => {
+  await renderCosts([buildRow(-6, 1, 'Long-Zinsen für 10/01/27')]);
+  expect(await screen.findByLabelText(/^Overnight charges, .*, Unknown/)).toBeOnTheScreen();
+});
+
+test('unreadable rows are named beside the figure', async () => {
+  await renderCosts([buildRow(-6, 1)]);
+  await act(() =>
+    commitSelectedAccount(getRenderedStore(), (data) => ({
+      ...data,
+      unreadableTransactionCount: 2,
+    })),
+  );
+  expect(screen.getByText('Leaves out 2 items that couldn’t be read.')).toBeOnTheScreen();
 });
 
 test('commission is listed apart from the overnight total', async () => {

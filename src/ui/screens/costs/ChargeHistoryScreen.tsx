@@ -1,4 +1,4 @@
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useCallback, useMemo, useState } from 'react';
 import type { Timestamp } from '../../../domain/time';
 import { selectAccountKey } from '../../../state/app-state';
@@ -55,7 +55,7 @@ export function ChargeHistoryScreen() {
       <Screen>
         <ChargesNotice />
         <EmptyState
-          icon={Receipt}
+          icon={ReceiptText}
           title="No charges yet"
           message="Overnight charges and commission appear here after IG takes them."
         />

@@ -4,12 +4,16 @@ import { selectAccountData } from '../../../state/app-state';
 import { Text } from '../../components/Text';
 import { useAppState } from '../../hooks/use-app';
 
-/** Names the rows of IG's history that `totals` does not include. */
-export function ExcludedRowsNote({ totals }: { totals: ChargeTotals }) {
+/** Names the rows of IG's history that `totals` does not include, if there are any. */
+export function useExcludedRowsText(totals: ChargeTotals): string | undefined {
   const unreadableCount = useAppState(
     (state) => selectAccountData(state).unreadableTransactionCount,
   );
-  const text = formatExcludedRows(totals, unreadableCount);
+  return formatExcludedRows(totals, unreadableCount);
+}
+
+export function ExcludedRowsNote({ totals }: { totals: ChargeTotals }) {
+  const text = useExcludedRowsText(totals);
   if (!text) return null;
   return (
     <Text variant="small" tone="muted">

@@ -22,7 +22,7 @@ export function PlanEditor({ summary, choice }: PlanEditorProps) {
         <ChooseMarketCard />
         <PlanFields form={form} />
       </Stack>
-      <SizePlaceholder prompt="Pick a market first" />
+      <SizePlaceholder prompt="No market yet" />
     </Stack>
   );
 }

@@ -36,7 +36,7 @@ function PriceField({ price }: { price: PlanPrice }) {
         label="Opening price"
         value={price.priceText ?? ''}
         onChangeText={price.setPriceText}
-        placeholder={quotedPrice ? formatPlainNumber(quotedPrice) : undefined}
+        placeholder={quotedPrice ? formatPlainNumber(quotedPrice) : '0'}
         autoFocus={quotedPrice !== null}
         error={price.error}
         hint={quotedPrice ? undefined : 'Type it as IG’s deal ticket shows it.'}
@@ -56,6 +56,7 @@ function PriceField({ price }: { price: PlanPrice }) {
 export function PriceControls({ source, price }: { source: MarketSource; price: PlanPrice }) {
   const { quotedPrice, priceText, setPriceText } = price;
   const isLoading = source.request.status === 'loading';
+  const refreshLabel = quotedPrice ? 'Refresh' : 'Ask IG for a price again';
   return (
     <View>
       {(priceText !== null || !quotedPrice) && (
@@ -67,8 +68,8 @@ export function PriceControls({ source, price }: { source: MarketSource; price: 
         {quotedPrice && <QuoteTime fetchedAt={source.fetchedAt} />}
         {source.fetchedAt !== null && (
           <LinkButton
-            label={isLoading ? 'Refreshing…' : 'Refresh'}
-            spokenLabel="Refresh the price"
+            label={isLoading ? 'Refreshing…' : refreshLabel}
+            spokenLabel={quotedPrice ? 'Refresh the price' : undefined}
             isDisabled={isLoading}
             onPress={source.refreshMarket}
           />
