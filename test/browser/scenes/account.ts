@@ -72,6 +72,11 @@ export const scenes = {
     await preview.press('Widgets');
     await preview.waitForText('Home screen');
   },
+  'backup-new-phone': async (preview) => {
+    await preview.open();
+    await preview.press('New phone? Restore a backup');
+    await preview.waitForText('In the file');
+  },
   'backup-refused': async (preview) => {
     await openPage(preview, 'Back up and restore');
     const file = { name: 'photo.json', mimeType: 'application/json', buffer: Buffer.from('{}') };

@@ -57,6 +57,7 @@ export function BackupOverview({ notice, onNotice, onBackupPicked }: BackupOverv
   const app = useApp();
   const navigation = useNavigation();
   const hasConnection = useAppState((state) => state.data.connection !== null);
+  const hasAccountData = useAppState((state) => Object.keys(state.data.accounts).length > 0);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [runningTask, setRunningTask] = useState<'share' | 'pick' | null>(null);
   const connectAction =
@@ -93,15 +94,17 @@ export function BackupOverview({ notice, onNotice, onBackupPicked }: BackupOverv
 
   const footer = (
     <>
-      <SaveButton
-        label="Make a backup"
-        isBusy={runningTask === 'share'}
-        onPress={() => startTask('share', shareFile, SHARE_FAILURE_TEXT)}
-      />
+      {hasAccountData && (
+        <SaveButton
+          label="Make a backup"
+          isBusy={runningTask === 'share'}
+          onPress={() => startTask('share', shareFile, SHARE_FAILURE_TEXT)}
+        />
+      )}
       {!app.isExample && (
         <Button
           label="Restore a backup"
-          variant="secondary"
+          variant={hasAccountData ? 'secondary' : 'primary'}
           isBusy={runningTask === 'pick'}
           onPress={() => startTask('pick', pickFile, READ_FAILURE_TEXT)}
         />

@@ -2,11 +2,13 @@ import { Platform, View } from 'react-native';
 import { WIDGET_STALE_AFTER_MS } from '../../../domain/widget-snapshot';
 import { MINUTE_MS } from '../../../domain/time';
 import { spacing } from '../../../theme/layout';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { useApp } from '../../hooks/use-app';
+import { useApp, useAppState } from '../../hooks/use-app';
+import type { ScreenProps } from '../../navigation/routes';
 import { HomeWidgetPreview } from './HomeWidgetPreview';
 import { LockScreenPreview } from './LockScreenPreview';
 import { useWidgetContent } from './use-widget-content';
@@ -20,7 +22,8 @@ const LOCK_SCREEN_STEPS =
 
 const STALE_AFTER_MINUTES = WIDGET_STALE_AFTER_MS / MINUTE_MS;
 
-export function WidgetsScreen() {
+export function WidgetsScreen({ navigation }: ScreenProps<'Widgets'>) {
+  const hasConnection = useAppState((state) => state.data.connection !== null);
   const { isExample } = useApp();
   const content = useWidgetContent();
   const isAndroid = Platform.OS === 'android';
@@ -28,9 +31,12 @@ export function WidgetsScreen() {
   const staleText = isAndroid
     ? `Figures over ${STALE_AFTER_MINUTES} minutes old are marked out of date when your phone next redraws them.`
     : `After ${STALE_AFTER_MINUTES} minutes they are marked out of date.`;
+  const footer = !hasConnection && (
+    <Button label="Connect to broker" onPress={() => navigation.navigate('Connect')} />
+  );
 
   return (
-    <Screen gap={spacing.lg}>
+    <Screen gap={spacing.lg} footer={footer}>
       <Text tone="muted">
         {isExample
           ? 'This is how the example would look. Your real widgets never show it.'
