@@ -1,14 +1,20 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
+import { calculateBarSegments } from '../../domain/distance-scale';
 import { radii } from '../../theme/layout';
 import { useColors } from '../../theme/use-colors';
-import { getDistanceSegments } from './distance-segments';
 import { Icon } from './Icon';
 
 const SIZES = {
   large: { trackHeight: 8, tickHeight: 16 },
   row: { trackHeight: 4, tickHeight: 12 },
+} as const;
+
+const COLOR_BY_ZONE = {
+  beforeMarginCall: 'neutral',
+  marginCall: 'warningFill',
+  closeOut: 'loss',
 } as const;
 
 interface DistanceBarProps {
@@ -30,7 +36,12 @@ export function DistanceBar({
 }: DistanceBarProps) {
   const colors = useColors();
   const { trackHeight, tickHeight } = SIZES[size];
-  const segments = getDistanceSegments(marginCallFraction, closeOutFraction);
+  const zones = calculateBarSegments(marginCallFraction, closeOutFraction, 1);
+  const remainingFraction = zones.reduce((rest, zone) => rest - zone.lengthFraction, 1);
+  const segments = [
+    ...zones.map(({ zone, lengthFraction }) => ({ color: COLOR_BY_ZONE[zone], lengthFraction })),
+    { color: 'surface', lengthFraction: remainingFraction } as const,
+  ].filter(({ lengthFraction }) => lengthFraction > Number.EPSILON);
   return (
     <View
       // In a row, the row is the one element that a screen reader focuses.
@@ -41,13 +52,13 @@ export function DistanceBar({
     >
       <View style={[styles.tick, { height: tickHeight, backgroundColor: colors.text }]} />
       <View style={styles.track}>
-        {segments.map(({ color, startFraction, endFraction }) => (
+        {segments.map(({ color, lengthFraction }) => (
           <View
             key={color}
             style={[
               styles.segment,
               {
-                flex: (endFraction - startFraction) * 100,
+                flex: lengthFraction * 100,
                 height: trackHeight,
                 backgroundColor: colors[color],
               },
