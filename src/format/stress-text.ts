@@ -31,9 +31,10 @@ const LABEL_BY_ASSET_CLASS: Record<AssetClass, string> = {
   crypto: 'Crypto',
 };
 
-/** "Margin call", or "Margin call on the way" when the move ends in a better state. */
-export function formatStressState({ state, finalState }: StressResult): string {
-  return state === finalState ? LABEL_BY_STATE[state] : `${LABEL_BY_STATE[state]} on the way`;
+/** "Margin call", or "Margin call comes first" when the move ends in a better state. */
+export function formatStressState({ state, finalState, isNearMarginCall }: StressResult): string {
+  if (isNearMarginCall) return 'Near a margin call';
+  return state === finalState ? LABEL_BY_STATE[state] : `${LABEL_BY_STATE[state]} comes first`;
 }
 
 /** "77%", "≈77%", or "No margin" when `levelPercent` is null. */

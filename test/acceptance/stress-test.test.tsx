@@ -71,8 +71,13 @@ describe('one market', () => {
     const { ig } = await openStressTest({ fixture: 'guaranteed-stop' });
     ig.setBalance({ balance: 8500 });
     await pullToRefresh();
-    await expectLabel(/, 566%, Margin call on the way$/);
+    await expectLabel(/, 566%, Margin call comes first$/);
     await expectLabel(/^Lowest level on the way, .*, 91%$/);
+  });
+
+  test('a level just above the margin-call level is not presented as safe', async () => {
+    await openStressTest({ fixture: 'hedge-with-limit' });
+    await expectLabel(/, 100%, Near a margin call$/);
   });
 
   test('the chart has a spoken summary', async () => {

@@ -28,6 +28,9 @@ export const DEFAULT_STRESS_OPTIONS: ProjectionOptions = {
   shouldFillStops: false,
 };
 
+/** A margin level below this multiple of the margin-call level is near it. */
+const NEAR_MARGIN_CALL_FACTOR = 1.1;
+
 export interface StressInput {
   model: ProjectionModel;
   thresholds: Thresholds;
@@ -47,6 +50,8 @@ export interface StressResult {
   state: MarginState;
   /** The state at the end of the move, which is never worse than `state`. */
   finalState: MarginState;
+  /** `state` is `fine`, but the lowest level is only just above the margin-call level. */
+  isNearMarginCall: boolean;
   /** The deposit that holds the margin-call level all the way. Null while `state` is `fine`. */
   depositNeeded: Money | null;
   /** Largest loss from now first. */
@@ -109,6 +114,7 @@ export function evaluateStress(prepared: PreparedStress, progress: number): Stre
   const { currency } = model.valuation.account;
   const { account, worst, finalPoint } = evaluateStressPath(prepared.path, progress);
   const state = getStressState(worst, thresholds);
+  const nearLevelPercent = Number(thresholds.marginCallPercent) * NEAR_MARGIN_CALL_FACTOR;
   const outcomes = prepared.movedOutcomeGetters
     .map((getOutcome) => getOutcome(progress))
     .concat(prepared.unmovedOutcomes);
@@ -120,6 +126,8 @@ export function evaluateStress(prepared: PreparedStress, progress: number): Stre
     lowestMarginLevelPercent: worst.lowestMarginLevelPercent,
     state,
     finalState: getStressState(finalPoint, thresholds),
+    isNearMarginCall:
+      state === 'fine' && (worst.lowestMarginLevelPercent ?? Infinity) < nearLevelPercent,
     depositNeeded:
       state === 'fine' ? null : createDeposit(removeFloatError(worst.highestDeficit), currency),
     positionsAtRisk: selectPositionsAtRisk(outcomes, worst.marginCallStart),

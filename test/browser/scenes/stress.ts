@@ -31,9 +31,21 @@ export const scenes = {
     await getField('Move').blur();
   },
   'on-call': (preview) => moveMarket(preview, 'margin-call', '+5'),
+  'no-margin': async (preview) => {
+    await openStressTest(preview, 'one-long');
+    await preview.page.getByRole('switch', { name: 'Assume my stops hold' }).click();
+  },
   hedged: (preview) => openStressTest(preview, 'hedge-with-limit'),
   option: (preview) => openStressTest(preview, 'option'),
-  extreme: (preview) => moveMarket(preview, 'extreme', '−150'),
+  extreme: async (preview) => {
+    await openStressTest(preview, 'extreme');
+    await preview.press(/Change$/);
+    await preview.page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^International/ })
+      .click();
+    await preview.getField('Move').fill('−150');
+  },
   'stale-no-price': async (preview) => {
     await preview.connect();
     preview.ig.setPrice({ epic: 'IX.D.FTSE.DAILY.IP', level: null });
@@ -68,8 +80,11 @@ export const scenes = {
   'editor-errors': async (preview) => {
     await openScenarios(preview);
     await preview.press('Make your own');
+    await preview.getField('Name').fill('Oil shock');
     await preview.press('Save scenario');
     await preview.waitForText('Add at least one move.');
+    await preview.page.getByLabel(/back$/i).filter({ visible: true }).click();
+    await preview.waitForText('Discard your changes?');
   },
   thresholds: async (preview) => {
     await openThresholds(preview);

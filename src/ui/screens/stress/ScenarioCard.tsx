@@ -19,7 +19,9 @@ export function ScenarioCard({
       detail={result.movedMarkets.length > 0 ? summary : `${summary} · no effect`}
       value={formatProjectedLevel(result.marginLevelPercent, result.isEstimate)}
       valueTone={APPEARANCE_BY_STATE[result.state].tone}
-      valueDetail={result.state === 'fine' ? undefined : formatStressState(result)}
+      valueDetail={
+        result.state === 'fine' && !result.isNearMarginCall ? undefined : formatStressState(result)
+      }
       {...cardProps}
     />
   );

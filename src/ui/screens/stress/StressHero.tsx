@@ -8,11 +8,11 @@ import { HeroFigure } from '../../components/HeroFigure';
 import { APPEARANCE_BY_STATE } from './state-appearance';
 
 export function StressHero({ label, result }: { label: string; result: StressResult }) {
-  const { state, marginLevelPercent, isEstimate } = result;
+  const { state, marginLevelPercent, isEstimate, isNearMarginCall } = result;
   const { tone, status } = APPEARANCE_BY_STATE[state];
   const caveat = formatStressCaveat(result);
-  // An incomplete result is never shown in the colour of safety.
-  const badgeStatus = state === 'fine' && caveat ? undefined : status;
+  // An incomplete or marginal result is never shown in the colour of safety.
+  const badgeStatus = state === 'fine' && (caveat || isNearMarginCall) ? undefined : status;
   return (
     <HeroFigure
       label={label}
@@ -22,7 +22,7 @@ export function StressHero({ label, result }: { label: string; result: StressRes
       tone={tone}
       badge={{
         label:
-          marginLevelPercent === null && state === 'fine'
+          marginLevelPercent === null && state === 'fine' && !isNearMarginCall
             ? 'No margin in use'
             : formatStressState(result),
         status: badgeStatus,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 import { calculateMarginCurve } from '../../../../domain/risk/margin-curve';
 import type { MarketStress, MoveRange } from '../../../../domain/risk/market-stress';
+import { spacing } from '../../../../theme/layout';
 import { useColors } from '../../../../theme/use-colors';
 import { calculateChartLayout, CHART_HEIGHT, PLOT, type ChartData } from './chart-layout';
 import { formatChartSummary } from './chart-summary';
@@ -52,7 +53,7 @@ export function MarginChart({
             <Line
               x1={layout.getX(movePercent)}
               x2={layout.getX(movePercent)}
-              y1={PLOT.top}
+              y1={levelPercent === null ? layout.marginCallBand.y : layout.getY(levelPercent)}
               y2={PLOT.bottom}
               stroke={colors.accent}
               strokeDasharray="3 3"
@@ -74,4 +75,4 @@ export function MarginChart({
   );
 }
 
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT, marginTop: spacing.xs } });

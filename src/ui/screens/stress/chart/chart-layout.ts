@@ -14,7 +14,7 @@ import { createLevelScale, insertCrossings } from './level-scale';
 export const CHART_HEIGHT = 176;
 /** Leaves space for a label above the highest point, and for the axis below the plot. */
 export const PLOT = { top: 22, bottom: CHART_HEIGHT - 22 };
-const TICK_COUNT = 4;
+const TICK_SPACING = 90;
 
 export interface ChartData {
   curve: MarginCurve;
@@ -60,15 +60,19 @@ export function calculateChartLayout(
   const now = locatePoint({ movePercent: 0, marginLevelPercent: currentLevelPercent });
   const nowText =
     currentLevelPercent === null ? '' : `Now ${formatMarginLevel(currentLevelPercent)}`;
-  const events = curve.events.map((event) => ({
-    text: formatCurveEvent(event),
-    // An exit that releases all margin has no level, so it is marked at the top of the plot.
-    point: locatePoint(event) ?? { x: getX(event.movePercent), y: PLOT.top },
-  }));
+  const events = curve.events.flatMap((event) => {
+    // An exit that releases all margin has no level, so it is marked where the line ends.
+    const sides = [
+      event,
+      ...curve.points.filter(({ movePercent }) => movePercent === event.movePercent),
+    ];
+    const point = sides.map(locatePoint).find((side) => side !== null);
+    return point ? [{ text: formatCurveEvent(event), point }] : [];
+  });
 
   const labelRequests = [
     ...getX
-      .ticks(TICK_COUNT)
+      .ticks(width / TICK_SPACING)
       .map((tick) => requestTickLabel(formatSignedPercent(tick), getX(tick), bounds)),
     requestBandLabel({ text: formatThresholdName('marginCall'), tone: 'warning' }, marginCallBand),
     requestBandLabel({ text: formatThresholdName('closeOut'), tone: 'loss' }, closeOutBand),
