@@ -64,7 +64,7 @@ export function RootStack() {
       <Stack.Screen
         name="Position"
         component={PositionScreen}
-        options={{ title: '', headerRight: () => <ExplainButton topic="cover" /> }}
+        options={{ title: 'Position', headerRight: () => <ExplainButton topic="cover" /> }}
       />
       <Stack.Screen
         name="FundingRates"

@@ -34,12 +34,13 @@ export function AxisLabels({ labels, side, axisWidth }: AxisLabelsProps) {
     });
   if (sizedLabels.length === 0) return null;
 
-  const positionedLabels = layOutLabels(sizedLabels, axisWidth);
+  const isMeasured = axisWidth > 0 && sizedLabels.every(({ width }) => width > 0);
+  // Unmeasured labels reserve one row, so that the content below does not jump.
+  const positionedLabels = layOutLabels(sizedLabels, isMeasured ? axisWidth : Infinity);
   const rowHeight = Math.max(...sizedLabels.map((label) => label.height));
   const getRowOffset = (rowIndex: number) => LEADER_HEIGHT + rowIndex * rowHeight;
   const height = getRowOffset(Math.max(...positionedLabels.map((label) => label.rowIndex)) + 1);
   const getY = (offset: number) => (side === 'above' ? height - offset : offset);
-  const isMeasured = axisWidth > 0 && sizedLabels.every(({ width }) => width > 0);
 
   return (
     <View style={{ height, opacity: isMeasured ? 1 : 0 }}>
