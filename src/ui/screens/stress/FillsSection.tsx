@@ -1,0 +1,28 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import type { Fill } from '../../../domain/risk/deal-projection';
+import { formatPrice } from '../../../format/prices';
+import { formatFillKind } from '../../../format/stress-text';
+import { Row } from '../../components/Row';
+import { SectionHeader } from '../../components/SectionHeader';
+import { PagedRows } from './PagedRows';
+
+const FillRow = memo(function FillRow({ marketName, kind, level }: Fill) {
+  return (
+    <Row label={marketName} detail={formatFillKind(kind)} value={`at ${formatPrice(level)}`} />
+  );
+});
+
+export function FillsSection({ fills }: { fills: readonly Fill[] }) {
+  if (fills.length === 0) return null;
+  return (
+    <View>
+      <SectionHeader title="Fills on the way" />
+      <PagedRows
+        items={fills}
+        itemsName="fills"
+        renderItem={(fill) => <FillRow key={fill.dealId} {...fill} />}
+      />
+    </View>
+  );
+}
