@@ -1,11 +1,10 @@
-import { isNegative } from 'dinero.js';
 import type { FundingRate } from '../domain/costs/funding-rate';
 import { resolveFundingRateEntry } from '../domain/costs/funding-rate-entry';
 import type { Position } from '../domain/deal';
-import { negateMoney, type Money } from '../domain/money';
+import type { Money } from '../domain/money';
 import type { Timestamp } from '../domain/time';
+import { formatCost } from './charge-text';
 import { formatDate } from './dates';
-import { formatMoney } from './money';
 import { formatPercent, formatSignedPercent } from './ratios';
 import { parseTypedNumber, type ParsedText } from './typed-number';
 
@@ -15,8 +14,7 @@ export function formatHoldingCost(
   period: 'day' | 'year',
   isEstimate: boolean,
 ): string {
-  const amount = isNegative(cost) ? `${formatMoney(negateMoney(cost))} credit` : formatMoney(cost);
-  return `${isEstimate ? '≈' : ''}${amount} a ${period}`;
+  return `${isEstimate ? '≈' : ''}${formatCost(cost)} a ${period}`;
 }
 
 export function formatFundingRateSource(rate: FundingRate, now: Timestamp): string {

@@ -20,7 +20,7 @@ function formatCoverEnd(valuation: PositionValuation, cover: CoverValuation | nu
   if (!cover) return 'No cover';
   const endPrice = calculateCoverEndPrice(valuation, cover.amount);
   if (!endPrice.isKnown) return 'Unknown';
-  if (endPrice.value === null) return 'Lasts to 0';
+  if (endPrice.value === null) return 'Covered to zero';
   return formatTriggerPrice(endPrice.value, valuation.price.value, valuation.terms.scalingFactor);
 }
 
