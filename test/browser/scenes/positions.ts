@@ -1,6 +1,5 @@
 const FTSE_EPIC = 'IX.D.FTSE.DAILY.IP';
-/** Longer than the interval between two timed syncs. */
-const SYNC_TIMEOUT_MS = 70_000;
+const MAX_SYNC_INTERVAL_MS = 60_000;
 
 async function openPositions(preview, options) {
   await preview.connect(options);
@@ -87,9 +86,11 @@ export const scenes = {
   },
   'reduce-cover': openReduceCover,
   'reduce-on-margin-call': async (preview) => {
+    await preview.page.clock.install();
     await openReduceCover(preview);
     preview.ig.setBalance({ balance: 3000 });
-    await preview.page.getByText('Less cover can’t end').waitFor({ timeout: SYNC_TIMEOUT_MS });
+    await preview.page.clock.fastForward(MAX_SYNC_INTERVAL_MS);
+    await preview.waitForText('Less cover can’t end');
   },
   'first-load': async ({ ig, open, press, submitCredentials, openTab }) => {
     ig.loadFixture({ fixture: 'worked-example' });

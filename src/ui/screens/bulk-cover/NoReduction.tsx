@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 
 const MESSAGE_BY_CAUSE = {
   marginCall:
-    'IG’s margin is more than your equity, whatever your cover. Only a deposit, a smaller position or a better price changes that.',
+    'IG’s margin is more than your equity, so you would be short even with no cover. Home shows what would end it.',
   cover:
     'Even the smallest cover on your open positions leaves a shortfall. See the checks on Home, or deposit at IG.',
 } as const;
@@ -30,7 +30,7 @@ export function NoReduction({ funds: { shortfall, freeFunds } }: { funds: FreeFu
     <EmptyState
       icon={TriangleAlert}
       title="Less cover can’t end this shortfall"
-      message={`You’re ${formatMoney(shortfall.amount)} short. ${MESSAGE_BY_CAUSE[shortfall.cause]}`}
+      message={MESSAGE_BY_CAUSE[shortfall.cause]}
       action={action}
     />
   );
