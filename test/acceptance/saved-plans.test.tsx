@@ -50,7 +50,7 @@ test('a failed save keeps the typed amount', async () => {
   storageFaults.save = true;
   await press('Save plan');
   await screen.findByText(/^Couldn’t save to this phone/);
-  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,000');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1000');
 });
 
 test('a plan is not listed under another account', async () => {

@@ -46,6 +46,7 @@ export async function press(name) {
 export async function openTab(name) {
   const tab = await screen.findByLabelText(`${name} tab`);
   await act(async () => fireEvent.press(tab));
+  await act(() => delay(TAB_UPDATE_DELAY_MS));
 }
 
 export async function pullToRefresh() {

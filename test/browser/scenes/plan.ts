@@ -58,6 +58,7 @@ export const scenes = {
     await preview.press('Cancel plan for');
     await preview.page.getByRole('button', { name: 'Cancel plan', exact: true }).click();
     await preview.waitForText('Cancelled');
+    await preview.waitForText('Buy £1.03 a point · £1,000');
   },
   extreme: async (preview) => {
     await preview.connect({ fixture: 'extreme' });
