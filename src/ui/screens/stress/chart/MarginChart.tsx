@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
 import { calculateMarginCurve } from '../../../../domain/risk/margin-curve';
 import type { MarketStress, MoveRange } from '../../../../domain/risk/market-stress';
 import { spacing } from '../../../../theme/layout';
-import { useColors } from '../../../../theme/use-colors';
-import { calculateChartLayout, CHART_HEIGHT, PLOT, type ChartData } from './chart-layout';
+import { calculateChartLayout, CHART_HEIGHT, type ChartData } from './chart-layout';
 import { formatChartSummary } from './chart-summary';
+import { ChartCursor } from './ChartCursor';
 import { ChartPlot } from './ChartPlot';
 
 interface MarginChartProps extends MoveRange {
@@ -24,7 +23,6 @@ export function MarginChart({
   movePercent,
   levelPercent,
 }: MarginChartProps) {
-  const colors = useColors();
   const [width, setWidth] = useState(0);
   const data = useMemo((): ChartData => {
     const { model, thresholds } = stress.fall.input;
@@ -49,26 +47,7 @@ export function MarginChart({
       {layout && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <ChartPlot layout={layout} />
-          <Svg width={width} height={CHART_HEIGHT} style={StyleSheet.absoluteFill}>
-            <Line
-              x1={layout.getX(movePercent)}
-              x2={layout.getX(movePercent)}
-              y1={levelPercent === null ? layout.marginCallBand.y : layout.getY(levelPercent)}
-              y2={PLOT.bottom}
-              stroke={colors.accent}
-              strokeDasharray="3 3"
-            />
-            {levelPercent !== null && (
-              <Circle
-                cx={layout.getX(movePercent)}
-                cy={layout.getY(levelPercent)}
-                r={7}
-                fill={colors.accent}
-                stroke={colors.background}
-                strokeWidth={2}
-              />
-            )}
-          </Svg>
+          <ChartCursor layout={layout} movePercent={movePercent} levelPercent={levelPercent} />
         </View>
       )}
     </View>

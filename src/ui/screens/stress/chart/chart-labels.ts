@@ -50,12 +50,9 @@ export function requestBandLabel(content: LabelContent, band: Box): LabelRequest
 }
 
 /** Tries each corner of `point`, then above and below it, then the same further away. */
-export function requestPointLabel(
-  content: LabelContent,
-  { x, y }: Point,
-  isRequired: boolean,
-): LabelRequest<ChartLabel> {
-  const candidates = POINT_CLEARANCES.flatMap((clearance) => {
+function listPointCandidates(text: string, { x, y }: Point): ChartLabel[] {
+  const content = { text, tone: 'muted' } as const;
+  return POINT_CLEARANCES.flatMap((clearance) => {
     const above = y - LABEL_HEIGHT - clearance;
     const below = y + clearance;
     return [
@@ -69,7 +66,17 @@ export function requestPointLabel(
       createLabel(content, 'end', x + spacing.lg, below),
     ];
   });
-  return { candidates, isRequired };
+}
+
+/** `texts` are alternatives, longest first. The label is dropped when none of them fits. */
+export function requestPointLabel(
+  texts: readonly string[],
+  point: Point,
+): LabelRequest<ChartLabel> {
+  return {
+    candidates: texts.flatMap((text) => listPointCandidates(text, point)),
+    isRequired: false,
+  };
 }
 
 /** Centres the label below `x`, or aligns it with the edge of `bounds` that it would pass. */

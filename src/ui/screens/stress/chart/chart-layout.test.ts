@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { calculateChartLayout, PLOT } from './chart-layout';
-import { areBoxesOverlapping } from './label-layout';
+import { areBoxesOverlapping, createCursorPath } from './label-layout';
 
 const THRESHOLDS = { marginCallPercent: '100', closeOutPercent: '50' };
 
@@ -74,4 +74,9 @@ test('an event close to the current price is labelled', () => {
   expect(labels.map(({ text }) => text)).toEqual(
     expect.arrayContaining(['Now 300%', 'Order opens']),
   );
+});
+
+test('the cursor line leaves a gap at a label that it would cross', () => {
+  const label = { x: 0, y: 40, width: 60, height: 16 };
+  expect(createCursorPath({ x: 30, y: 10 }, 100, [label])).toBe('M30,10V40M30,56V100');
 });

@@ -76,8 +76,8 @@ export function calculateChartLayout(
       .map((tick) => requestTickLabel(formatSignedPercent(tick), getX(tick), bounds)),
     requestBandLabel({ text: formatThresholdName('marginCall'), tone: 'warning' }, marginCallBand),
     requestBandLabel({ text: formatThresholdName('closeOut'), tone: 'loss' }, closeOutBand),
-    ...(now ? [requestPointLabel({ text: nowText, tone: 'muted' }, now, true)] : []),
-    ...events.map(({ text, point }) => requestPointLabel({ text, tone: 'muted' }, point, false)),
+    ...(now ? [requestPointLabel([nowText, 'Now'], now)] : []),
+    ...events.map(({ text, point }) => requestPointLabel([text], point)),
   ];
   const createPath = line<Point | null>(
     (point) => point?.x ?? 0,

@@ -62,3 +62,13 @@ export function layOutLabels<Label extends Box>(
   }
   return labels;
 }
+
+/** Returns the SVG path of a vertical line from `start` to `bottom`, with a gap at each label. */
+export function createCursorPath(start: Point, bottom: number, labels: readonly Box[]): string {
+  const column = { ...start, width: 1, height: bottom - start.y };
+  const gaps = labels
+    .filter((label) => areBoxesOverlapping(label, column))
+    .sort((a, b) => a.y - b.y)
+    .map(({ y, height }) => `V${Math.max(start.y, y)}M${start.x},${Math.min(bottom, y + height)}`);
+  return `M${start.x},${start.y}${gaps.join('')}V${bottom}`;
+}
