@@ -31,7 +31,7 @@ export const scenes = {
     await press('Spot Gold');
     await getField('Amount').fill('1000');
     await press('Save plan');
-    await waitForText('Enter the money to put behind');
+    await waitForText('Plan saved');
     ig.openPosition({ epic: 'CS.D.USCGC.TODAY.IP', direction: 'BUY', size: 1.5 });
     await openTab('Home');
     await refresh();
