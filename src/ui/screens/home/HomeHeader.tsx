@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   // A fixed basis makes a longer status wrap its text instead of moving below the chip.
   status: {
     flexGrow: 1,
-    flexBasis: '42%',
+    flexBasis: '43%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
