@@ -21,19 +21,12 @@ export interface Session {
   lastUseTimeMs: number;
 }
 
-export interface OauthGrant {
-  accessToken: string;
-  refreshToken: string;
-  issueTimeMs: number;
-}
-
 export interface EnvironmentState {
   accounts: AccountState[];
   password: string;
   failedSignInCount: number;
   lockEndTimeMs: number;
   sessions: Session[];
-  oauthGrants: OauthGrant[];
   /** `null` disables the allowance. */
   requestsPerMinute: number | null;
   requestTimesMs: number[];
@@ -93,7 +86,6 @@ function createEnvironmentState(environment: Environment, fixture: Fixture): Env
     failedSignInCount: 0,
     lockEndTimeMs: 0,
     sessions: [],
-    oauthGrants: [],
     requestsPerMinute: REQUESTS_PER_MINUTE[environment],
     requestTimesMs: [],
   };

@@ -29,9 +29,9 @@ export function createRawClient(standIn, environment = 'live') {
     sendRequest,
     getBody: async (path, version = 1, headers = {}) =>
       (await sendRequest('GET', path, { version, headers })).body,
-    signIn: (fields = {}, version = 2) =>
+    signIn: (fields = {}) =>
       sendRequest('POST', '/session', {
-        version,
+        version: 2,
         body: { identifier: username, password, ...fields },
       }),
     switchAccount: (accountId) => sendRequest('PUT', '/session', { body: { accountId } }),

@@ -1,25 +1,25 @@
 import { STAND_IN_CREDENTIALS } from '../credentials';
 import type { EnvironmentState } from '../state';
-import { getAccounts, getApplication, getPositions, getWorkingOrders } from './accounts';
+import { getAccounts, getPositions, getWorkingOrders } from './accounts';
 import { authenticateRequest } from './authentication';
 import { getMarketDetails, searchMarkets } from './markets';
 import { createErrorResponse, type IgRequest, type IgResponse, type RouteName } from './messages';
-import { getSession, signOut, switchAccount } from './session';
-import { refreshOauthToken, signIn } from './sign-in';
+import { signOut, switchAccount } from './session';
+import { signIn } from './sign-in';
 import { getTransactions } from './transactions';
 
 const ALLOWANCE_WINDOW_MS = 60_000;
 
-const SUPPORTED_VERSIONS: Partial<Record<RouteName, number[]>> = {
-  signIn: [2, 3],
-  positions: [1, 2],
-  workingOrders: [1, 2],
-  marketDetails: [2, 3, 4],
-  transactions: [2],
-};
+/** Other routes have version 1. IG's other versions have other shapes, so they are not served. */
+const VERSION_2_ROUTES: RouteName[] = [
+  'signIn',
+  'positions',
+  'workingOrders',
+  'marketDetails',
+  'transactions',
+];
 
 const AUTHENTICATED_HANDLERS = {
-  session: getSession,
   switchAccount,
   signOut,
   accounts: getAccounts,
@@ -28,7 +28,6 @@ const AUTHENTICATED_HANDLERS = {
   marketDetails: getMarketDetails,
   marketSearch: searchMarkets,
   transactions: getTransactions,
-  application: getApplication,
 };
 
 /** Returns false when the allowance is exhausted. A refused request is not counted. */
@@ -45,7 +44,8 @@ function consumeAllowance(environment: EnvironmentState, timeMs: number) {
 export function handleRequest(environment: EnvironmentState, request: IgRequest): IgResponse {
   const { route } = request;
   if (route === 'dealing') return createErrorResponse(403, 'stand-in.dealing-refused');
-  if (route === 'unknown' || !(SUPPORTED_VERSIONS[route] ?? [1]).includes(request.version)) {
+  const servedVersion = VERSION_2_ROUTES.includes(route) ? 2 : 1;
+  if (route === 'unknown' || request.version !== servedVersion) {
     return createErrorResponse(404, 'invalid.url');
   }
 
@@ -59,11 +59,10 @@ export function handleRequest(environment: EnvironmentState, request: IgRequest)
   }
 
   if (route === 'signIn') return signIn(environment, request);
-  if (route === 'refreshToken') return refreshOauthToken(environment, request);
 
   const authentication = authenticateRequest(environment, request);
   if ('errorCode' in authentication) return createErrorResponse(401, authentication.errorCode);
-  if (authentication.session) authentication.session.lastUseTimeMs = request.timeMs;
+  authentication.session.lastUseTimeMs = request.timeMs;
   if (authentication.account.account.accountType === 'PHYSICAL') {
     return createErrorResponse(403, 'error.public-api.failure.stockbroking-not-supported');
   }

@@ -2,8 +2,6 @@ import type { Environment } from '../../../src/domain/account';
 
 export const ROUTE_NAMES = [
   'signIn',
-  'refreshToken',
-  'session',
   'switchAccount',
   'signOut',
   'accounts',
@@ -12,7 +10,6 @@ export const ROUTE_NAMES = [
   'marketDetails',
   'marketSearch',
   'transactions',
-  'application',
   'dealing',
   'unknown',
 ] as const;
@@ -56,15 +53,12 @@ export function createErrorResponse(status: number, errorCode: string): IgRespon
 
 const ROUTES_BY_REQUEST_LINE: Record<string, RouteName> = {
   'POST /session': 'signIn',
-  'POST /session/refresh-token': 'refreshToken',
-  'GET /session': 'session',
   'PUT /session': 'switchAccount',
   'DELETE /session': 'signOut',
   'GET /accounts': 'accounts',
   'GET /positions': 'positions',
   'GET /workingorders': 'workingOrders',
   'GET /history/transactions': 'transactions',
-  'GET /operations/application': 'application',
 };
 
 export function getRouteName(
@@ -72,7 +66,7 @@ export function getRouteName(
   path: string,
   query: Record<string, string>,
 ): RouteName {
-  if (method === 'GET' && /^\/markets(\/[^/]+)?$/.test(path)) {
+  if (method === 'GET' && path === '/markets') {
     return 'searchTerm' in query ? 'marketSearch' : 'marketDetails';
   }
   if (method !== 'GET' && /^\/(positions|workingorders)/.test(path)) return 'dealing';

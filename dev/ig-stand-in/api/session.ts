@@ -1,19 +1,13 @@
 import * as v from 'valibot';
 import type { EnvironmentState } from '../state';
-import {
-  type Authentication,
-  createSession,
-  createToken,
-  findAccount,
-  getTokenHeaders,
-} from './authentication';
+import { type Authentication, createToken, findAccount } from './authentication';
 import {
   createErrorResponse,
   createJsonResponse,
   type IgRequest,
   type IgResponse,
 } from './messages';
-import { CAPABILITY_FLAGS, CLIENT_FIELDS } from './sign-in';
+import { CAPABILITY_FLAGS } from './sign-in';
 
 export interface RouteContext extends Authentication {
   environment: EnvironmentState;
@@ -22,17 +16,8 @@ export interface RouteContext extends Authentication {
 
 const SwitchSchema = v.object({ accountId: v.string(), defaultAccount: v.nullish(v.boolean()) });
 
-export function getSession({ environment, request, account }: RouteContext) {
-  const { accountId, currency } = account.account;
-  const headers =
-    request.query.fetchSessionTokens === 'true'
-      ? getTokenHeaders(createSession(environment, accountId, request.timeMs))
-      : {};
-  return createJsonResponse({ ...CLIENT_FIELDS, accountId, currency, locale: 'en_GB' }, headers);
-}
-
 export function switchAccount({ environment, request, session }: RouteContext) {
-  if (!session || !v.is(SwitchSchema, request.body)) {
+  if (!v.is(SwitchSchema, request.body)) {
     return createErrorResponse(400, 'invalid.input');
   }
   const { accountId, defaultAccount } = request.body;

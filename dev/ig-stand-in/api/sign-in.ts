@@ -3,7 +3,7 @@ import { STAND_IN_CREDENTIALS } from '../credentials';
 import type { EnvironmentState } from '../state';
 import { getCurrencySymbol } from '../wire-rows';
 import type { AccountRow } from '../wire-types';
-import { createSession, getTokenHeaders, issueOauthToken } from './authentication';
+import { createSession, getTokenHeaders } from './authentication';
 import { createErrorResponse, createJsonResponse, type IgRequest } from './messages';
 
 // IG publishes neither value.
@@ -12,7 +12,7 @@ const LOCK_DURATION_MS = 15 * 60 * 1000;
 
 const IDENTIFIER_PATTERN = /^[A-Za-z0-9\-_]{1,30}$/;
 
-export const CLIENT_FIELDS = {
+const CLIENT_FIELDS = {
   clientId: '100000001',
   timezoneOffset: 0,
   lightstreamerEndpoint: 'https://streaming.invalid',
@@ -29,7 +29,6 @@ const SignInSchema = v.object({
   identifier: v.string(),
   password: v.pipe(v.string(), v.nonEmpty()),
 });
-const RefreshSchema = v.object({ refresh_token: v.string() });
 
 function findCredentialsError(environment: EnvironmentState, request: IgRequest) {
   if (!v.is(SignInSchema, request.body)) {
@@ -81,23 +80,9 @@ export function signIn(environment: EnvironmentState, request: IgRequest) {
   if (!account) {
     return createErrorResponse(401, 'error.public-api.failure.preferred.account.not.set');
   }
-  if (request.version === 3) {
-    const oauthToken = issueOauthToken(environment, request.timeMs);
-    return createJsonResponse({ ...CLIENT_FIELDS, accountId: account.accountId, oauthToken });
-  }
   if (account.accountType === 'PHYSICAL') {
     return createErrorResponse(403, 'error.public-api.failure.stockbroking-not-supported');
   }
   const session = createSession(environment, account.accountId, request.timeMs);
   return createJsonResponse(buildSignInBody(environment, account), getTokenHeaders(session));
-}
-
-export function refreshOauthToken(environment: EnvironmentState, { body, timeMs }: IgRequest) {
-  if (!v.is(RefreshSchema, body)) return createErrorResponse(400, 'invalid.input');
-  const grantIndex = environment.oauthGrants.findIndex(
-    ({ refreshToken }) => refreshToken === body.refresh_token,
-  );
-  if (grantIndex === -1) return createErrorResponse(401, 'error.security.oauth-token-invalid');
-  environment.oauthGrants.splice(grantIndex, 1);
-  return createJsonResponse(issueOauthToken(environment, timeMs));
 }

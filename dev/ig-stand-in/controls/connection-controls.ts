@@ -17,7 +17,6 @@ export function createConnectionControls(state: StandInState) {
     expireTokens: defineControl(ENVIRONMENT_ENTRIES, (target) => {
       for (const environment of selectEnvironments(state, target)) {
         environment.sessions = [];
-        environment.oauthGrants = [];
       }
     }),
 

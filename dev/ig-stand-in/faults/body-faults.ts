@@ -1,4 +1,5 @@
-import { createErrorResponse, createJsonResponse, type RouteName } from '../api/messages';
+import * as v from 'valibot';
+import { createErrorResponse, type IgResponse, type RouteName } from '../api/messages';
 import type {
   AccountRow,
   MarketDetails,
@@ -16,6 +17,14 @@ interface ListBodies {
   transactions: TransactionRow[];
 }
 
+const JsonSchema = v.pipe(v.string(), v.parseJson());
+
+/** Returns null for an error response, and for a body that another fault has emptied or cut. */
+function parseListBody({ status, body }: IgResponse): Partial<ListBodies> | null {
+  const result = v.safeParse(JsonSchema, body);
+  return status === 200 && result.success ? (result.output as Partial<ListBodies>) : null;
+}
+
 /** `route` is also the top-level key of its response body. */
 function createRowFault<Route extends keyof ListBodies & RouteName>(
   label: string,
@@ -27,9 +36,10 @@ function createRowFault<Route extends keyof ListBodies & RouteName>(
     routes: [route],
     respond: ({ getResponse }) => {
       const response = getResponse();
-      if (response.status !== 200) return response;
-      const body = JSON.parse(response.body) as Partial<ListBodies>;
-      return createJsonResponse({ ...body, [route]: body[route]?.map(transformRow) });
+      const body = parseListBody(response);
+      if (!body) return response;
+      const rows = body[route]?.map(transformRow);
+      return { ...response, body: JSON.stringify({ ...body, [route]: rows }) };
     },
   };
 }
@@ -71,8 +81,8 @@ export const BODY_FAULTS = {
     routes: ['marketDetails'],
     respond: ({ request, getResponse }) => {
       const response = getResponse();
-      if (response.status !== 200 || !request.query.epics) return response;
-      const { marketDetails } = JSON.parse(response.body) as ListBodies;
+      const marketDetails = parseListBody(response)?.marketDetails;
+      if (!marketDetails || !request.query.epics) return response;
       const isComplete = marketDetails.length === request.query.epics.split(',').length;
       return isComplete ? response : createErrorResponse(404, 'error.public-api.epic-not-found');
     },

@@ -57,14 +57,6 @@ const CONNECTION_FAULTS = {
         ? createErrorResponse(401, 'error.security.client-token-invalid')
         : getResponse(),
   },
-  'share-dealing-default': {
-    label: 'Version 2 sign-in fails because the default account is for share dealing',
-    routes: ['signIn'],
-    respond: ({ request, getResponse }) =>
-      request.version === 2
-        ? createErrorResponse(403, 'error.public-api.failure.stockbroking-not-supported')
-        : getResponse(),
-  },
   'missing-token-headers': {
     label: 'Sign-in succeeds without token headers',
     routes: ['signIn'],
