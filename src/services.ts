@@ -89,7 +89,8 @@ export interface Notifier {
 }
 
 export interface WidgetWriter {
-  writeSnapshot(snapshot: WidgetSnapshot): Promise<void>;
+  /** Null, for a connection with no figures yet, shows what precedes the first write. */
+  writeSnapshot(snapshot: WidgetSnapshot | null): Promise<void>;
 }
 
 export interface Clock {

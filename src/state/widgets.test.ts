@@ -1,4 +1,9 @@
-import { launchConnectedStore, launchStore, setCovers } from '../../test/harness/launch-store';
+import {
+  connectStore,
+  launchConnectedStore,
+  launchStore,
+  setCovers,
+} from '../../test/harness/launch-store';
 import { createTestEnvironment } from '../../test/harness/test-environment';
 import { SECOND_MS } from '../domain/time';
 import { disconnectBroker } from './connection';
@@ -16,6 +21,14 @@ test('a first launch writes the disconnected snapshot', async () => {
   const environment = await createTestEnvironment();
   await launchStore(environment);
   expect(await readSnapshot(environment)).toEqual({ isConnected: false });
+});
+
+test('a connection that has not synced clears the disconnected snapshot', async () => {
+  const environment = await createTestEnvironment();
+  const { app } = await launchStore(environment);
+  environment.ig.injectFault({ name: 'offline', route: 'positions' });
+  await connectStore(app);
+  expect(await readSnapshot(environment)).toBeNull();
 });
 
 test('a launch writes the stored figures without reaching IG', async () => {

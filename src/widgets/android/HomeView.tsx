@@ -46,7 +46,7 @@ function MessageCard({ title, hint, colors }: { title: string; hint: string; col
 }
 
 interface HomeViewProps {
-  /** Null until the app has written one. */
+  /** Null until the app has figures to write. */
   snapshot: WidgetSnapshot | null;
   now: Timestamp;
   size: Pick<WidgetInfo, 'width' | 'height'>;

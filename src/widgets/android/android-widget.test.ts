@@ -87,6 +87,11 @@ test('draws no figures after a disconnect', async () => {
   expect(readText(trees)).toBe('Not connected | Tap to connect to IG');
 });
 
+test('asks to open the app while a connection has no figures', async () => {
+  await writeSnapshot(CONNECTED_SNAPSHOTS.filled);
+  expect(readText(await writeSnapshot(null))).toBe('Position Tracker | Open the app');
+});
+
 test('stores no figures after a disconnect', async () => {
   await writeSnapshot(CONNECTED_SNAPSHOTS.filled);
   await writeSnapshot({ isConnected: false });

@@ -52,7 +52,7 @@ const snapshotTextSchema = v.pipe(
 /** On Android, `Paths.document` is the app's internal storage, which no other app can read. */
 const getSnapshotFile = () => new File(Paths.document, 'widget-snapshot.json');
 
-/** Returns null when the file is absent, truncated or in the format of another app version. */
+/** Returns null when the file is absent, holds null, is truncated or is in the format of another app version. */
 export function readSnapshotFile(): WidgetSnapshot | null {
   const file = getSnapshotFile();
   if (!file.exists) return null;
@@ -60,7 +60,7 @@ export function readSnapshotFile(): WidgetSnapshot | null {
   return result.success ? result.output : null;
 }
 
-export function writeSnapshotFile(snapshot: WidgetSnapshot): void {
+export function writeSnapshotFile(snapshot: WidgetSnapshot | null): void {
   const file = getSnapshotFile();
   file.create({ overwrite: true });
   file.write(JSON.stringify(snapshot));

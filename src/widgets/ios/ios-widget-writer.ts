@@ -9,6 +9,11 @@ const palettes = { light: lightColors, dark: darkColors };
 export function createIosWidgetWriter(clock: Clock): WidgetWriter {
   return {
     async writeSnapshot(snapshot) {
+      if (!snapshot) {
+        homeWidget.updateSnapshot({});
+        lockScreenWidget.updateSnapshot({});
+        return;
+      }
       if (!snapshot.isConnected) {
         homeWidget.updateSnapshot({ palettes });
         lockScreenWidget.updateSnapshot({ isConnected: false });

@@ -92,6 +92,12 @@ describe.each(FAMILIES)('%s', (family) => {
     expect(readText(family)).toContain('Open the app');
   });
 
+  test('asks to open the app while a connection has no figures', async () => {
+    await writeSnapshot(CONNECTED_SNAPSHOTS.filled);
+    await writeSnapshot(null);
+    expect(readText(family, STALE_TIME)).toMatch(/^(Position Tracker \| )?Open the app\D*$/);
+  });
+
   test('drops every figure on disconnect', async () => {
     await writeSnapshot(CONNECTED_SNAPSHOTS.filled);
     await writeSnapshot({ isConnected: false });
