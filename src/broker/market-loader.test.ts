@@ -103,3 +103,33 @@ test('recovers after an outage in which IG refused every epic', async () => {
 
   expect(getEpics(await loadMarkets(['A', 'B', 'C']))).toEqual(['A', 'B', 'C']);
 });
+
+describe('an outage that refuses all of 120 epics', () => {
+  async function loadDuringOutage() {
+    const unknownEpics = createEpics(120);
+    const loader = createLoader(unknownEpics);
+    await loader.loadMarkets(createEpics(120));
+    return { ...loader, unknownEpics };
+  }
+
+  test('costs 9 requests', async () => {
+    const { ig } = await loadDuringOutage();
+
+    expect(ig.batches).toHaveLength(9);
+  });
+
+  test('is followed by full batches once it ends', async () => {
+    const { ig, loadMarkets, unknownEpics } = await loadDuringOutage();
+    unknownEpics.length = 0;
+    ig.batches = [];
+    await loadMarkets(createEpics(120));
+
+    expect(ig.batches.map((batch) => batch.length)).toEqual([50, 50, 20]);
+  });
+});
+
+test('does not take two adjacent unknown epics for an outage', async () => {
+  const { loadMarkets } = createLoader(['EPIC.0', 'EPIC.1']);
+
+  expect(await loadMarkets(createEpics(50))).toHaveLength(48);
+});

@@ -7,6 +7,9 @@ export type LoadMarkets = (epics: readonly string[]) => Promise<QuotedMarket[]>;
 
 const MAX_BATCH_SIZE = 50;
 
+/** Isolating two adjacent unknown epics in a full batch takes 8 refusals in a row. */
+const OUTAGE_REFUSAL_COUNT = 9;
+
 /** Excludes the comma in particular, which separates the epics of a batch. */
 const EPIC_PATTERN = /^[\w.-]+$/;
 
@@ -27,10 +30,13 @@ export function createMarketLoader(requestBatch: LoadMarkets): LoadMarkets {
   const unknownEpics = new Set<string>();
   // Bisection can exhaust the request allowance, so the next call resumes from these halves.
   const untestedHalfByEpic = new Map<string, string[]>();
+  let consecutiveRefusalCount = 0;
+  const isOutage = () => consecutiveRefusalCount >= OUTAGE_REFUSAL_COUNT;
 
   async function loadBatches(batches: string[][]): Promise<QuotedMarket[]> {
     const markets: QuotedMarket[] = [];
     for (const batch of batches) {
+      if (isOutage()) break;
       markets.push(...((await requestMarkets(batch)) ?? (await bisectBatch(batch))));
     }
     return markets;
@@ -40,14 +46,16 @@ export function createMarketLoader(requestBatch: LoadMarkets): LoadMarkets {
   async function requestMarkets(epics: string[]): Promise<QuotedMarket[] | null> {
     try {
       const markets = await requestBatch(epics);
+      consecutiveRefusalCount = 0;
       for (const epic of epics) {
         untestedHalfByEpic.delete(epic);
         unknownEpics.delete(epic);
       }
       return markets.filter(({ details }) => epics.includes(details.instrument.epic));
     } catch (error) {
-      if (isUnknownEpicError(error)) return null;
-      throw error;
+      if (!isUnknownEpicError(error)) throw error;
+      consecutiveRefusalCount += 1;
+      return null;
     }
   }
 
@@ -65,9 +73,15 @@ export function createMarketLoader(requestBatch: LoadMarkets): LoadMarkets {
   }
 
   return function loadMarkets(epics) {
+    // Refusals during an outage say nothing about individual epics.
+    if (isOutage()) {
+      unknownEpics.clear();
+      untestedHalfByEpic.clear();
+      consecutiveRefusalCount = 0;
+    }
     const validEpics = [...new Set(epics)].filter((epic) => EPIC_PATTERN.test(epic));
     const requestableEpics = validEpics.filter((epic) => !unknownEpics.has(epic));
-    // An outage can mark every epic as unknown, so they are retried when no other is requested.
+    // A few epics can all be marked unknown before an outage is detected, so they are retried.
     const groups =
       requestableEpics.length === 0
         ? [validEpics]

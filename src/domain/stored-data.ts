@@ -26,6 +26,9 @@ export interface AccountSnapshot {
 export interface BrokerData {
   snapshot: AccountSnapshot | null;
   syncedAt: Timestamp | null;
+  detailsFetchedAtByEpic: Record<string, Timestamp>;
+  /** The earlier details of markets whose margin-rate alert is still to be shown. */
+  supersededDetails: MarketDetails[];
   transactions: Transaction[];
   transactionsFetchedAt: Timestamp | null;
   /** Rows of the transaction history that failed validation. */
@@ -66,6 +69,8 @@ export interface StoredData {
 export const EMPTY_BROKER_DATA: BrokerData = {
   snapshot: null,
   syncedAt: null,
+  detailsFetchedAtByEpic: {},
+  supersededDetails: [],
   transactions: [],
   transactionsFetchedAt: null,
   unreadableTransactionCount: 0,

@@ -1,4 +1,5 @@
-import { launchConnectedStore, launchStore, waitUntilIdle } from '../../test/harness/launch-store';
+import { launchConnectedStore, launchStore } from '../../test/harness/launch-store';
+import { resumeAfter } from '../../test/harness/store-helpers';
 import { HOUR_MS, MINUTE_MS } from '../domain/time';
 import { selectAccountData } from './app-state';
 import { eraseAllData } from './connection';
@@ -15,7 +16,7 @@ const CLOSE_OUT_BALANCE = 500;
 
 async function launchWithAlerts(kinds, options = {}) {
   const environment = await launchConnectedStore({ fixture: 'one-long', ...options });
-  const { app, ig, clock, device } = environment;
+  const { app, ig, device } = environment;
   for (const kind of kinds) await setAlertEnabled(app, kind, true);
   return {
     ...environment,
@@ -28,12 +29,7 @@ async function launchWithAlerts(kinds, options = {}) {
       await saveNearCloseOutPercent(app, percent);
       await syncAccount(app);
     },
-    async resumeAfter(durationMs) {
-      device.setForeground(false);
-      clock.advanceBy(durationMs);
-      device.setForeground(true);
-      await waitUntilIdle(app);
-    },
+    resumeAfter: (durationMs) => resumeAfter(environment, durationMs),
   };
 }
 

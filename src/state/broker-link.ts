@@ -10,12 +10,17 @@ export interface TransactionDownload {
   pages: TransactionPage[];
 }
 
-export interface SyncProgress {
-  runningSync: Promise<void> | null;
+export interface MarketDetailsSchedule {
   /** The epics held at the last sync, including those that IG has no details for. */
   heldEpics: Set<string>;
-  /** Null before the first request for details and after a failed one. */
-  marketDetailsFetchedAt: Timestamp | null;
+  /** When the details of every held market are next requested. */
+  dueAt: Timestamp;
+  consecutiveFailureCount: number;
+}
+
+export interface SyncProgress {
+  runningSync: Promise<void> | null;
+  detailsSchedule: MarketDetailsSchedule;
   transactionDownload: TransactionDownload | null;
   transactionRetryAt: Timestamp;
 }
@@ -52,8 +57,7 @@ export function closeBrokerLink(link: BrokerLink): void {
 export function getSyncProgress(link: BrokerLink, accountKey: AccountKey): SyncProgress {
   const progress = link.progressByAccountKey.get(accountKey) ?? {
     runningSync: null,
-    heldEpics: new Set(),
-    marketDetailsFetchedAt: null,
+    detailsSchedule: { heldEpics: new Set(), dueAt: 0, consecutiveFailureCount: 0 },
     transactionDownload: null,
     transactionRetryAt: 0,
   };

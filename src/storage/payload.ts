@@ -1,15 +1,15 @@
 import * as v from 'valibot';
+import { DecimalSchema, SCHEMA_BY_BROKER_TABLE } from './broker-payloads';
 import type { TableName } from './schema';
-
-const DecimalSchema = v.pipe(v.string(), v.decimal());
 
 const ObjectSchema = v.object({});
 
 /**
- * The fields of user data that figures are calculated from. Ranges are not checked, so that a
+ * The fields that figures are calculated from. Ranges are not checked, so that a
  * stricter entry rule in a later version cannot make an existing database unreadable.
  */
-const SCHEMA_BY_TABLE: Partial<Record<TableName, v.GenericSchema>> = {
+const SCHEMA_BY_TABLE: Record<TableName, v.GenericSchema> = {
+  ...SCHEMA_BY_BROKER_TABLE,
   app_state: v.object({
     settings: v.object({ isAlertEnabled: ObjectSchema, nearCloseOutPercent: DecimalSchema }),
   }),
@@ -44,7 +44,7 @@ export function parsePayload(table: TableName, payload: string): unknown {
   } catch {
     throw new Error(`Table "${table}" has a payload that is not JSON`);
   }
-  if (!v.is(SCHEMA_BY_TABLE[table] ?? ObjectSchema, item)) {
+  if (!v.is(SCHEMA_BY_TABLE[table], item)) {
     throw new Error(`Table "${table}" has a payload with a missing or invalid field`);
   }
   return item;

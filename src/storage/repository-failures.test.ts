@@ -5,9 +5,9 @@ import {
   executeSql,
 } from '../../test/builders/database';
 import { buildCover } from '../../test/builders/domain';
-import { updateAccountData } from '../../test/builders/stored-data';
+import { ACCOUNT_KEY, updateAccountData } from '../../test/builders/stored-data';
 import fullData from '../../test/fixtures/database-v1.json';
-import { EMPTY_STORED_DATA } from '../domain/stored-data';
+import { EMPTY_BROKER_DATA, EMPTY_STORED_DATA } from '../domain/stored-data';
 
 describe('a save that fails in its last row', () => {
   const editedData = updateAccountData(fullData, {
@@ -84,6 +84,39 @@ describe.each([
     writeFileSync(path, intactBytes);
 
     expect(await repository.load()).toEqual(fullData);
+  });
+});
+
+describe.each([
+  ['a position that is not JSON', `update positions set payload = '{"size":'`],
+  ['a position with no size', `update positions set payload = json_remove(payload, '$.size')`],
+  ['an empty order', `update orders set payload = '{}'`],
+  ['empty market details', `update market_details set payload = '{}'`],
+  ['a broken transaction list', `update transactions set previous_id = 'absent'`],
+  ['a notice that is not JSON', `update notices set payload = ''`],
+  ['no funds', `update accounts set payload = json_remove(payload, '$.snapshot.funds')`],
+])('an account with %s', (_, sql) => {
+  const dataWithoutBrokerData = updateAccountData(fullData, EMPTY_BROKER_DATA);
+
+  async function loadCorruptFile() {
+    const { path } = await createSavedDatabase(fullData);
+    executeSql(path, `${sql} where account_key = '${ACCOUNT_KEY}'`);
+    const repository = createFileRepository(path);
+    return { path, repository, data: await repository.load() };
+  }
+
+  it('loads with its user data and none of the data from IG', async () => {
+    const { data } = await loadCorruptFile();
+
+    expect(data).toEqual(dataWithoutBrokerData);
+  });
+
+  it('is repaired by the save of the next sync', async () => {
+    const { path, repository } = await loadCorruptFile();
+
+    await repository.save(fullData);
+
+    expect(await createFileRepository(path).load()).toEqual(fullData);
   });
 });
 

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { indexBy } from '../domain/collections';
+import { SCHEMA_BY_BROKER_TABLE } from './broker-payloads';
 import type { RowChange } from './database';
 import { parsePayload } from './payload';
 import type { Row, TableName } from './schema';
@@ -18,6 +19,8 @@ export interface StoredList {
   accountKey: string;
   items: readonly unknown[];
   entryById: Map<string, ListEntry>;
+  /** Set when the rows are unreadable. `items` is then empty, and the next save replaces them. */
+  isCorrupt?: true;
 }
 
 /** A list that is about to be saved. `getKeys` is called only if `items` changed. */
@@ -40,7 +43,7 @@ export function createStoredList({ getKeys, ...list }: ListSource): StoredList {
   return { ...list, entryById };
 }
 
-export function parseStoredList(table: TableName, accountKey: string, rows: Row[]): StoredList {
+function parseLinkedRows(table: TableName, accountKey: string, rows: Row[]): StoredList {
   const rowByPreviousId = indexBy(rows, (row) => row.previous_id);
   const entryById = new Map<string, ListEntry>();
   let previousId = '';
@@ -54,6 +57,17 @@ export function parseStoredList(table: TableName, accountKey: string, rows: Row[
   }
   const items = Array.from(entryById.values(), ({ item }) => item);
   return { table, accountKey, items, entryById };
+}
+
+/** Throws for unreadable user data. IG's data can be downloaded again, so it is only marked. */
+export function parseStoredList(table: TableName, accountKey: string, rows: Row[]): StoredList {
+  try {
+    return parseLinkedRows(table, accountKey, rows);
+  } catch (error) {
+    if (!(table in SCHEMA_BY_BROKER_TABLE)) throw error;
+    const entryById = new Map(rows.map(({ id }) => [id, { previousId: '', item: undefined }]));
+    return { table, accountKey, items: [], entryById, isCorrupt: true };
+  }
 }
 
 export function findDeletions(saved: StoredList, next: StoredList | undefined): RowChange[] {

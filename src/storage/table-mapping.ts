@@ -1,11 +1,15 @@
+import * as v from 'valibot';
 import type { AccountKey } from '../domain/account';
 import { getFundingRateKey } from '../domain/costs/funding-rate';
 import {
+  EMPTY_BROKER_DATA,
   EMPTY_STORED_DATA,
   type AccountData,
   type AccountSnapshot,
   type StoredData,
+  type UserData,
 } from '../domain/stored-data';
+import { AccountBrokerFieldsSchema } from './broker-payloads';
 import type { TableName } from './schema';
 import type { ListSource, StoredList } from './stored-list';
 
@@ -70,21 +74,35 @@ function getItems<T>(lists: StoredLists, table: TableName, accountKey: string): 
   return (lists.get(getListId({ table, accountKey }))?.items ?? []) as T[];
 }
 
+function isBrokerDataReadable(lists: StoredLists, accountKey: string, payload: unknown): boolean {
+  const hasCorruptList = [...lists.values()].some(
+    (list) => list.accountKey === accountKey && list.isCorrupt,
+  );
+  return !hasCorruptList && v.is(AccountBrokerFieldsSchema, payload);
+}
+
 function joinAccountData(lists: StoredLists, accountKey: string): AccountData {
   const [payload] = getItems<AccountPayload>(lists, 'accounts', accountKey);
   if (!payload) throw new Error('Table "accounts" has no row for an account that has records');
+  const userData: UserData = {
+    thresholds: payload.thresholds,
+    covers: getItems(lists, 'covers', accountKey),
+    plans: getItems(lists, 'plans', accountKey),
+    fundingRates: getItems(lists, 'funding_rates', accountKey),
+    typedPrices: getItems(lists, 'typed_prices', accountKey),
+  };
+  // Figures from part of a snapshot would be wrong, so all of IG's data is downloaded again.
+  if (!isBrokerDataReadable(lists, accountKey, payload))
+    return { ...EMPTY_BROKER_DATA, ...userData };
   return {
     ...payload,
+    ...userData,
     snapshot: payload.snapshot && {
       ...payload.snapshot,
       positions: getItems(lists, 'positions', accountKey),
       orders: getItems(lists, 'orders', accountKey),
       marketDetails: getItems(lists, 'market_details', accountKey),
     },
-    covers: getItems(lists, 'covers', accountKey),
-    plans: getItems(lists, 'plans', accountKey),
-    fundingRates: getItems(lists, 'funding_rates', accountKey),
-    typedPrices: getItems(lists, 'typed_prices', accountKey),
     transactions: getItems(lists, 'transactions', accountKey),
     notices: getItems(lists, 'notices', accountKey),
   };

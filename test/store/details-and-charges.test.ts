@@ -1,5 +1,5 @@
 import { generateFixture } from '../../dev/ig-stand-in/fixtures/generate-fixture';
-import { HOUR_MS, MINUTE_MS } from '../../src/domain/time';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { refreshAccount } from '../../src/state/sync/sync-account';
 import { NOW } from '../builders/domain';
 import { connectStore, launchConnectedStore, launchStore } from '../harness/launch-store';
@@ -9,6 +9,7 @@ import {
   listRequests,
   resumeAfter,
   runForSeconds,
+  switchAndSync,
 } from '../harness/store-helpers';
 import { createTestEnvironment } from '../harness/test-environment';
 
@@ -72,6 +73,48 @@ describe('market details', () => {
   });
 });
 
+describe('market details that keep failing', () => {
+  async function launchWithFailingDetails(name, accountId = 'ABC12') {
+    const store = await launchConnectedStore({ fixture: 'default' });
+    await switchAndSync(store.app, accountId);
+    store.ig.injectFault({ name, route: 'marketDetails' });
+    return store;
+  }
+
+  const listRateSources = (app) =>
+    getState(app).summary.valuation.positions.map(({ terms }) => terms.exchangeRate.value.source);
+
+  test('are requested every 10 minutes once the retries have backed off', async () => {
+    const store = await launchWithFailingDetails('bad-gateway');
+    await runForSeconds(store, 30 * 60);
+    store.ig.clearRequests();
+
+    await runForSeconds(store, 20 * 60);
+
+    expect(listBatches(store.ig)).toHaveLength(2);
+  });
+
+  test.each([
+    ['bad-gateway', DAY_MS - 1, true],
+    ['bad-gateway', DAY_MS, false],
+    ['epic-not-found', DAY_MS, false],
+  ])('with %s for %i ms leave margin.isKnown %s', async (name, durationMs, expected) => {
+    const store = await launchWithFailingDetails(name);
+
+    await resumeAfter(store, durationMs);
+
+    expect(isMarginKnown(store.app, 'POSITION1')).toBe(expected);
+  });
+
+  test('replace the exchange rate from IG with the bundled one after a day', async () => {
+    const store = await launchWithFailingDetails('bad-gateway', 'CFD34');
+
+    await resumeAfter(store, DAY_MS);
+
+    expect(new Set(listRateSources(store.app))).toEqual(new Set(['accountCurrency', 'bundled']));
+  });
+});
+
 describe('transactions', () => {
   const fixture = generateFixture({
     positionCount: 2,
@@ -116,12 +159,40 @@ describe('transactions', () => {
     expect(getSelectedData(store.app).transactions).toHaveLength(1200);
   });
 
-  test('resume at the refused page after a pause', async () => {
+  async function launchPausedAfterFirstPage() {
     const environment = await createTestEnvironment({ fixture });
     const store = { ...environment, ...(await launchStore(environment)) };
     // The connect and the figures take 6 requests, which leaves one page.
     store.ig.setAllowance({ requestsPerMinute: 7 });
     await connectStore(store.app);
+    store.ig.setAllowance({ requestsPerMinute: null });
+    return store;
+  }
+
+  test('are stored once each when one is posted between two pages', async () => {
+    const store = await launchPausedAfterFirstPage();
+    store.ig.addTransaction({ instrumentName: 'Bank Deposit', amount: 100, timeMs: NOW + 1000 });
+
+    await runForSeconds(store, 7 * 60);
+
+    const { transactions } = getSelectedData(store.app);
+    const distinctRows = new Set(transactions.map((row) => JSON.stringify(row)));
+    expect([transactions.length, distinctRows.size]).toEqual([1201, 1201]);
+  });
+
+  test('keep identical rows on both sides of a page boundary', async () => {
+    const [account] = fixture.accounts;
+    const transactions = Array(501).fill(account.transactions[0]);
+
+    const { app } = await launchConnectedStore({
+      fixture: { accounts: [{ ...account, transactions }] },
+    });
+
+    expect(getSelectedData(app).transactions).toHaveLength(501);
+  });
+
+  test('resume at the refused page after a pause', async () => {
+    const store = await launchPausedAfterFirstPage();
 
     await runForSeconds(store, 60);
 

@@ -152,3 +152,29 @@ test('a refusal of the charges alone leaves the figures refreshing', async () =>
 
   expect(getBalance(store.app)).toBe('20000.00');
 });
+
+describe.each(['marketDetails', 'transactions'])('a persistent 401 on %s alone', (route) => {
+  async function launchWithRefusedRoute() {
+    const store = await launchExpiredStore();
+    store.ig.injectFault({ name: 'client-token-invalid', route });
+    await resumeAfter(store, HOUR_MS);
+    return store;
+  }
+
+  test('adds no prompt to that of the expired session', async () => {
+    const store = await launchWithRefusedRoute();
+
+    await exerciseApp(store);
+
+    expect(countAttempts(store)).toEqual({ promptCount: 1, signInCount: 1 });
+  });
+
+  test('leaves the figures refreshing', async () => {
+    const store = await launchWithRefusedRoute();
+    store.ig.setBalance({ balance: 20_000 });
+
+    await runForSeconds(store, 60);
+
+    expect(getBalance(store.app)).toBe('20000.00');
+  });
+});

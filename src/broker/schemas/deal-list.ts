@@ -2,25 +2,19 @@ import { dequal } from 'dequal';
 import type * as v from 'valibot';
 import { groupBy, indexBy } from '../../domain/collections';
 import type { Deal, DealList } from '../../domain/deal';
+import { deriveDealId } from '../../domain/sync/shared-deal-ids';
 import { parseRow } from './parse-body';
 
-function getOpeningKey({ instrument, createdAt }: Deal): string {
-  return `${instrument.epic}:${createdAt ?? ''}`;
-}
-
 /**
- * Resolves rows that share a deal id. Identical rows count once. Rows with different opening keys
- * are separate deals: the earliest keeps the id, and the others get a stable derived id. Returns
- * null when two rows with one opening key disagree.
+ * Resolves rows that share a deal id. Identical rows count once. Rows that differ in market or
+ * opening time are separate deals, and each gets a derived id. Returns null when two rows of one
+ * deal disagree.
  */
 function resolveDuplicates<T extends Deal>(deals: T[]): T[] | null {
-  const dealByOpeningKey = indexBy(deals, getOpeningKey);
-  if (!deals.every((deal) => dequal(deal, dealByOpeningKey.get(getOpeningKey(deal))))) return null;
-  return [...dealByOpeningKey.values()]
-    .sort((first, second) => (first.createdAt ?? 0) - (second.createdAt ?? 0))
-    .map((deal, index) =>
-      index === 0 ? deal : { ...deal, dealId: `${deal.dealId}:${getOpeningKey(deal)}` },
-    );
+  const dealByDerivedId = indexBy(deals, deriveDealId);
+  if (!deals.every((deal) => dequal(deal, dealByDerivedId.get(deriveDealId(deal))))) return null;
+  if (dealByDerivedId.size === 1) return deals.slice(0, 1);
+  return Array.from(dealByDerivedId, ([dealId, deal]) => ({ ...deal, dealId }));
 }
 
 /** Each deal id occurs once in the result, in either `deals` or `unreadableDealIds`. */

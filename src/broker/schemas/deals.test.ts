@@ -101,13 +101,13 @@ describe('rows that share a deal id', () => {
     });
   });
 
-  test('are separate deals in different markets, and the earliest keeps the id', () => {
+  test('each get a derived id when they are in different markets', () => {
     const createdDateUTC = '2026-08-01T00:00:00';
     const laterRow = buildPositionRow({ createdDateUTC }, { epic: 'GOLD' });
 
-    expect(parseRows(laterRow, buildPositionRow()).deals).toMatchObject([
-      { dealId: 'DEAL1', instrument: { epic: 'IX.D.FTSE.DAILY.IP' } },
-      { dealId: `DEAL1:GOLD:${Date.UTC(2026, 7, 1)}`, instrument: { epic: 'GOLD' } },
+    expect(parseRows(buildPositionRow(), laterRow).deals).toMatchObject([
+      { dealId: `DEAL1:IX.D.FTSE.DAILY.IP:${Date.UTC(2026, 6, 1, 9, 30)}` },
+      { dealId: `DEAL1:GOLD:${Date.UTC(2026, 7, 1)}` },
     ]);
   });
 });

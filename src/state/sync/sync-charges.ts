@@ -4,11 +4,11 @@ import { convertToProblem } from '../../domain/problem';
 import type { AccountData } from '../../domain/stored-data';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Timestamp } from '../../domain/time';
 import type { TransactionDownload } from '../broker-link';
+import { fetchTransactionPages } from './fetch-transaction-pages';
 import {
   commitSyncResult,
   isStillSelected,
   readAccountData,
-  requestFromBroker,
   type SyncContext,
 } from './sync-context';
 
@@ -22,14 +22,6 @@ function createDownload(fetchedAt: Timestamp | null, now: Timestamp): Transactio
   const from =
     fetchedAt === null ? now - FIRST_DOWNLOAD_SPAN_MS : Math.min(fetchedAt, now) - OVERLAP_MS;
   return { from, to: now, pages: [] };
-}
-
-/** Each page is a task of its own, so that a search or an account switch can run between two. */
-async function fetchRemainingPages(context: SyncContext, { from, to, pages }: TransactionDownload) {
-  while (pages.length < (pages[0]?.pageCount ?? 1)) {
-    const pageNumber = pages.length + 1;
-    pages.push(await requestFromBroker(context, (s) => s.getTransactionPage(from, to, pageNumber)));
-  }
 }
 
 function applyDownload(
@@ -64,7 +56,7 @@ export async function syncCharges(context: SyncContext): Promise<void> {
 
   const download = (progress.transactionDownload ??= createDownload(transactionsFetchedAt, now));
   try {
-    await fetchRemainingPages(context, download);
+    await fetchTransactionPages(context, download);
     await commitSyncResult(context, (data) => applyDownload(context, data, download));
     progress.transactionDownload = null;
     if (isStillSelected(context)) app.state.setState({ chargesProblem: null });

@@ -1,3 +1,4 @@
+import { convertToProblem, ProblemError } from '../../domain/problem';
 import { replaceAccountData, getAccountData, type AccountData } from '../../domain/stored-data';
 import type { BrokerSession } from '../../services';
 import { selectAccountKey, type AccountSelection } from '../app-state';
@@ -26,6 +27,22 @@ export function requestFromBroker<T>(
   task: (session: BrokerSession) => Promise<T>,
 ): Promise<T> {
   return runBrokerTask(app, link, account.accountId, task);
+}
+
+/**
+ * For a request that follows the figures. IG has just accepted the session, so a 401 counts as a
+ * refusal of this route and prompts for no sign-in. The next sync detects a real expiry.
+ */
+export function requestWithoutRenewal<T>(
+  context: SyncContext,
+  task: (session: BrokerSession) => Promise<T>,
+): Promise<T> {
+  return requestFromBroker(context, (session) =>
+    task(session).catch((error: unknown) => {
+      const { kind, errorCode } = convertToProblem(error);
+      throw kind === 'sessionExpired' ? new ProblemError('requestRefused', errorCode) : error;
+    }),
+  );
 }
 
 export function commitSyncResult(

@@ -1,13 +1,10 @@
-import type { Deal } from '../../domain/deal';
-import type { MarketDetails } from '../../domain/market';
 import { ProblemError } from '../../domain/problem';
 import { applySync } from '../../domain/sync/apply-sync';
-import { MINUTE_MS, type Timestamp } from '../../domain/time';
+import { expireDetails } from '../../domain/sync/expire-details';
+import { stabilizeDealIds } from '../../domain/sync/shared-deal-ids';
 import type { BrokerSession } from '../../services';
-import type { SyncProgress } from '../broker-link';
+import { fetchMarketDetails } from './fetch-market-details';
 import { commitSyncResult, requestFromBroker, type SyncContext } from './sync-context';
-
-const MARKET_DETAILS_INTERVAL_MS = 10 * MINUTE_MS;
 
 async function fetchAccount({ app, account }: SyncContext, session: BrokerSession) {
   // The figures are dated by their request, because a suspended app can read a response hours late.
@@ -23,51 +20,19 @@ async function fetchAccount({ app, account }: SyncContext, session: BrokerSessio
   return { account: listing.account, funds: listing.funds, positions, orders, requestedAt };
 }
 
-function areDetailsExpired({ marketDetailsFetchedAt }: SyncProgress, now: Timestamp): boolean {
-  if (marketDetailsFetchedAt === null) return true;
-  return Math.abs(now - marketDetailsFetchedAt) >= MARKET_DETAILS_INTERVAL_MS;
-}
-
-/** Resolves to null on failure: missing details only make margins unknown until the next sync. */
-async function fetchMarketDetails(
-  context: SyncContext,
-  epics: readonly string[],
-): Promise<MarketDetails[] | null> {
-  if (epics.length === 0) return [];
-  try {
-    const markets = await requestFromBroker(context, (session) => session.getMarkets(epics));
-    return markets.map((market) => market.details);
-  } catch {
-    return null;
-  }
-}
-
-function listEpics(deals: readonly Deal[]): string[] {
-  return [...new Set(deals.map((deal) => deal.instrument.epic))];
-}
-
-/**
- * Fetches the account, its positions and its orders, and stores them. Market details are fetched
- * for a new market at once, and for all markets every 10 minutes.
- */
+/** Fetches the account, its positions, its orders and any due market details, and stores them. */
 export async function syncFigures(context: SyncContext): Promise<void> {
-  const { progress } = context;
   const { requestedAt, ...response } = await requestFromBroker(context, (session) =>
     fetchAccount(context, session),
   );
+  const deals = [...response.positions.deals, ...response.orders.deals];
+  const { details, nextSchedule } = await fetchMarketDetails(context, deals, requestedAt);
 
-  const heldEpics = listEpics([...response.positions.deals, ...response.orders.deals]);
-  const isExpired = areDetailsExpired(progress, requestedAt);
-  const dueEpics = isExpired
-    ? heldEpics
-    : heldEpics.filter((epic) => !progress.heldEpics.has(epic));
-  const marketDetails = await fetchMarketDetails(context, dueEpics);
-
-  await commitSyncResult(context, (data) =>
-    applySync(data, { ...response, marketDetails: marketDetails ?? [] }, requestedAt),
-  );
-
-  progress.heldEpics = new Set(heldEpics);
-  if (marketDetails === null) progress.marketDetailsFetchedAt = null;
-  else if (isExpired) progress.marketDetailsFetchedAt = requestedAt;
+  await commitSyncResult(context, (data) => {
+    const positions = stabilizeDealIds(data, response.positions);
+    const { marketDetails, detailsFetchedAtByEpic } = expireDetails(data, details, requestedAt);
+    const syncedData = applySync(data, { ...response, positions, marketDetails }, requestedAt);
+    return { ...syncedData, detailsFetchedAtByEpic };
+  });
+  context.progress.detailsSchedule = nextSchedule;
 }
