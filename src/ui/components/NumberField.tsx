@@ -7,9 +7,11 @@ import { getMaxFontScale, typography } from '../../theme/typography';
 import { FieldFrame } from './FieldFrame';
 import { IsInFieldGroupContext } from './FieldGroup';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
+import { removeMisplacedSeparators } from './group-separators';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useFieldInput, type FieldInputProps } from './use-field-input';
+import { useFocusSelection } from './use-focus-selection';
 
 interface NumberFieldProps extends FieldInputProps, FieldMessageProps {
   value: string;
@@ -48,6 +50,7 @@ export function NumberField({
   const { inputRef, inputProps, isFocused, focusInput } = useFieldInput(fieldProps);
   const { width: windowWidth } = useWindowDimensions();
   const { label, value, onChangeText, placeholder = '0' } = fieldProps;
+  const { selectionProps, selectText } = useFocusSelection(value);
   const variant =
     size === 'large' && value.length <= MAX_LARGE_TEXT_LENGTH ? 'largeField' : 'field';
   const { fontFamily, fontSize, letterSpacing } = typography[variant];
@@ -56,6 +59,11 @@ export function NumberField({
   // Pasted text can already contain a unit.
   const visiblePrefix = value.includes(prefix) ? '' : prefix;
   const visibleSuffix = value.includes(suffix) ? '' : suffix;
+
+  function changeText(text: string) {
+    // Only an amount has a prefix. In a price or a percentage, "1,172" can be a decimal.
+    onChangeText(prefix ? removeMisplacedSeparators(value, text) : text);
+  }
 
   return (
     <View style={isInGroup && styles[size]}>
@@ -84,11 +92,16 @@ export function NumberField({
               inputMode="decimal"
               // On iOS this adds a native Done bar above the decimal keypad.
               returnKeyType="done"
-              selectTextOnFocus
               placeholder={placeholder}
               accessibilityHint={prefix + suffix}
               maxFontSizeMultiplier={getMaxFontScale(variant)}
+              {...selectionProps}
               {...inputProps}
+              onChangeText={changeText}
+              onFocus={(event) => {
+                selectText();
+                inputProps.onFocus?.(event);
+              }}
               style={[inputProps.style, styles.input, { fontFamily, fontSize, letterSpacing }]}
             />
             {isSigned && (

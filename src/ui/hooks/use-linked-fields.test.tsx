@@ -25,16 +25,22 @@ test('focus leaves the source unchanged', () => {
   expect(renderWithFocusedAmount().current.source).toEqual(SOURCE);
 });
 
-test('a focused field has no group separators', () => {
-  expect(renderWithFocusedAmount().current.getFieldProps('amount', '4,000').value).toBe('4000');
+test('focus leaves the text unchanged', () => {
+  expect(renderWithFocusedAmount().current.getFieldProps('amount', '4,000').value).toBe('4,000');
+});
+
+test('deleting a digit of a derived text removes its group separator', () => {
+  const fields = renderWithFocusedAmount();
+  act(() => fields.current.getFieldProps('amount', '4,000').onChangeText('4,00'));
+  expect(fields.current.source.text).toBe('400');
 });
 
 test('a focused field ignores a change of its derived text', () => {
-  expect(renderWithFocusedAmount().current.getFieldProps('amount', '4,100').value).toBe('4000');
+  expect(renderWithFocusedAmount().current.getFieldProps('amount', '4,100').value).toBe('4,000');
 });
 
 test('a focused field follows a new source', () => {
   const fields = renderWithFocusedAmount();
   act(() => fields.current.setSource({ field: 'percent', text: '25' }));
-  expect(fields.current.getFieldProps('amount', '8,000').value).toBe('8000');
+  expect(fields.current.getFieldProps('amount', '8,000').value).toBe('8,000');
 });

@@ -1,19 +1,16 @@
 import { useState } from 'react';
+import { removeMisplacedSeparators } from '../components/group-separators';
 
 export interface FieldText<Field extends string> {
   field: Field;
   text: string;
 }
 
-/** Deleting the last digit of "4,000" would leave "4,00", which reads as 4. */
-function removeGroupSeparators(text: string): string {
-  return text.replace(/,/g, '');
-}
-
 /**
  * Links fields that express one value in different units. `source` holds exactly what was typed in
  * one of them, and the caller derives the text of the others from it. Focus never changes `source`,
- * so the rounding of a derived text cannot change the value.
+ * so the rounding of a derived text cannot change the value. Nor does it change any text, which
+ * would collapse the selection and make typing append to the number.
  */
 export function useLinkedFields<Field extends string>(
   initialSource: FieldText<Field> | null = null,
@@ -32,17 +29,20 @@ export function useLinkedFields<Field extends string>(
   function getText(field: Field, derivedText: string): string {
     if (source?.field === field) return source.text;
     if (focusedField !== field) return derivedText;
-    return textAtFocus ?? removeGroupSeparators(derivedText);
+    return textAtFocus ?? derivedText;
   }
 
   /** Returns `NumberField` props. `derivedText` has no unit, and is unused for the source field. */
   function getFieldProps(field: Field, derivedText: string) {
+    const value = getText(field, derivedText);
+    const isDerived = source?.field !== field;
     return {
-      value: getText(field, derivedText),
-      onChangeText: (text: string) => setSource({ field, text }),
+      value,
+      onChangeText: (text: string) =>
+        setSource({ field, text: isDerived ? removeMisplacedSeparators(value, text) : text }),
       onFocus: () => {
         setFocusedField(field);
-        setTextAtFocus(removeGroupSeparators(derivedText));
+        setTextAtFocus(derivedText);
       },
       onBlur: () => setFocusedField((current) => (current === field ? null : current)),
     };
