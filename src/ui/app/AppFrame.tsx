@@ -1,7 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,7 +8,7 @@ import type { Haptics } from '../../services';
 import { fontSources } from '../../theme/fonts';
 import { useColors } from '../../theme/use-colors';
 import { HapticsContext } from '../components/haptics-context';
-import { CrashScreen } from './CrashScreen';
+import { CrashBoundary } from './CrashBoundary';
 
 interface AppFrameProps {
   haptics: Haptics;
@@ -35,7 +34,7 @@ export function AppFrame({ haptics, isLoading, onReady, children }: AppFrameProp
         <HapticsContext value={haptics}>
           <StatusBar style="auto" />
           <View style={{ flex: 1, backgroundColor: colors.background }}>
-            <ErrorBoundary FallbackComponent={CrashScreen}>{isReady && children}</ErrorBoundary>
+            <CrashBoundary>{isReady && children}</CrashBoundary>
           </View>
         </HapticsContext>
       </KeyboardProvider>

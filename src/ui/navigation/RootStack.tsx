@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fontFamilies, typography } from '../../theme/typography';
 import { useColors } from '../../theme/use-colors';
+import { CrashBoundary } from '../app/CrashBoundary';
 import { AccountPickerScreen } from '../screens/connect/AccountPickerScreen';
 import { ReduceCoversScreen } from '../screens/bulk-cover/ReduceCoversScreen';
 import { SetAllCoverScreen } from '../screens/bulk-cover/SetAllCoverScreen';
@@ -35,7 +36,10 @@ export function RootStack() {
   const colors = useColors();
   return (
     <Stack.Navigator
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{
+        // From iOS 26, a drag to the right anywhere goes back, which conflicts with the sliders.
+        fullScreenGestureEnabled: false,
         headerShadowVisible: false,
         headerBackButtonDisplayMode: 'minimal',
         headerTintColor: colors.text,

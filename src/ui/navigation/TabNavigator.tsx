@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../../theme/layout';
 import { typography, fontFamilies } from '../../theme/typography';
 import { useColors } from '../../theme/use-colors';
+import { CrashBoundary } from '../app/CrashBoundary';
 import { Icon } from '../components/Icon';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -31,6 +32,7 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: `${route.name} tab`,
