@@ -24,7 +24,7 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
-/** Limits the system text size for hero-size variants only, which are already large. */
-export function getMaxFontScale(variant: TextVariant): number | undefined {
-  return typography[variant].fontSize > typography.title.fontSize ? 1.4 : undefined;
+/** The layouts hold to 200%, and iOS goes above 350%. Hero-size variants are already large. */
+export function getMaxFontScale(variant: TextVariant): number {
+  return typography[variant].fontSize > typography.title.fontSize ? 1.4 : 2;
 }

@@ -32,9 +32,11 @@ export function SectionHeader({ title, subtitle, action, note }: SectionHeaderPr
         end={action ? <LinkButton {...action} align="right" /> : noteText}
       />
       {subtitle ? (
-        <Text variant="small" tone="muted" style={styles.subtitle}>
-          {subtitle}
-        </Text>
+        <View style={styles.subtitle}>
+          <Text variant="small" tone="muted">
+            {subtitle}
+          </Text>
+        </View>
       ) : null}
     </View>
   );
@@ -43,5 +45,6 @@ export function SectionHeader({ title, subtitle, action, note }: SectionHeaderPr
 const styles = StyleSheet.create({
   // Matches the height of `action`, so that headers with and without one are spaced alike.
   title: { paddingVertical: 10 },
+  // It overlaps the touch target of `action`. Android ignores `pointerEvents` on a `Text`.
   subtitle: { marginTop: -spacing.sm, marginBottom: 10, pointerEvents: 'none' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing } from '../../theme/layout';
-import { fontFamilies, typography } from '../../theme/typography';
+import { fontFamilies, getMaxFontScale, typography } from '../../theme/typography';
 import type { Action } from './action';
 import { FieldFrame } from './FieldFrame';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
@@ -30,6 +30,7 @@ export function TextField({ error, hint, action, isLabelHidden, ...fieldProps }:
           <TextInput
             ref={inputRef}
             placeholder={isLabelHidden ? label : undefined}
+            maxFontSizeMultiplier={getMaxFontScale('body')}
             {...inputProps}
             style={[inputProps.style, styles.input]}
           />

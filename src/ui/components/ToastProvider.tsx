@@ -65,5 +65,6 @@ const styles = StyleSheet.create({
     left: spacing.screenEdge,
     right: spacing.screenEdge,
     alignItems: 'center',
+    pointerEvents: 'box-none',
   },
 });

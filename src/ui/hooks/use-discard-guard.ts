@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 export interface DiscardGuard {
   /** True while a blocked navigation waits for `discardChanges` or `keepEditing`. */
@@ -17,8 +18,10 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const isClosing = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isClosing.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isClosing.current) return navigation.dispatch(data.action);
+    // With large text, the confirmation does not fit above the keyboard.
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
   });
 
   return {
