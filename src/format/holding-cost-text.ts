@@ -5,6 +5,7 @@ import type { Money } from '../domain/money';
 import type { Timestamp } from '../domain/time';
 import { formatCost } from './charge-text';
 import { formatDate } from './dates';
+import { markEstimate } from './estimate';
 import { formatPercent, formatSignedPercent } from './ratios';
 import { parseTypedNumber, type ParsedText } from './typed-number';
 
@@ -14,7 +15,7 @@ export function formatHoldingCost(
   period: 'day' | 'year',
   isEstimate: boolean,
 ): string {
-  return `${isEstimate ? '≈' : ''}${formatCost(cost)} a ${period}`;
+  return `${markEstimate(formatCost(cost), isEstimate)} a ${period}`;
 }
 
 export function formatFundingRateSource(rate: FundingRate, now: Timestamp): string {
@@ -25,7 +26,9 @@ export function formatFundingRateSource(rate: FundingRate, now: Timestamp): stri
     case 'charge':
       return `From IG’s charge on ${date}`;
     case 'pooledCharge':
-      return `Estimated from IG’s charge on ${date}`;
+      return rate.direction === 'sell'
+        ? `Estimated from IG’s charge on ${date}, before borrowing fees`
+        : `Estimated from IG’s charge on ${date}`;
   }
 }
 

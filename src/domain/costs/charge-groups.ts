@@ -1,17 +1,15 @@
 import { groupBy } from '../collections';
 import { isDatedContract } from '../market';
-import type { Timestamp } from '../time';
 import type { PositionValuation } from '../valuation/position-valuation';
 import { getMarketNameKey, type PoolRegion } from './charge';
-import type { ChargeRow, RecentActivity } from './recent-activity';
+import { getLatestTime, type ChargeActivity, type ChargeRow } from './charge-activity';
+import { getFundingCutoff } from './funding-cutoff';
 
 /** The open positions that one subject's charges cover. They all have one direction. */
 export interface ChargeGroup {
   source: 'charge' | 'pooledCharge';
   positions: PositionValuation[];
   charges: ChargeRow[];
-  /** When deals that the charges may also have covered were closed. */
-  closeTimes: Timestamp[];
 }
 
 const POOLED_TYPES = new Set(['SHARES', 'INDICES', 'SECTORS']);
@@ -29,22 +27,16 @@ function getPoolRegion({ position, terms }: PositionValuation): PoolRegion | nul
   return isUsCanadaShare ? 'usCanada' : 'other';
 }
 
-function findMarketGroups(positions: PositionValuation[], activity: RecentActivity): ChargeGroup[] {
+function findMarketGroups(positions: PositionValuation[], activity: ChargeActivity): ChargeGroup[] {
   return [...groupBy(positions, getPositionNameKey)].flatMap(([nameKey, members]) => {
     const charges = activity.latestChargesBySubject.get(nameKey);
     const directionCount = new Set(members.map(({ position }) => position.direction)).size;
-    // The rate is derived once and is not labelled as an estimate, so it needs a live price.
-    const hasLivePrices = members.every(({ price }) => price.source === 'live');
-    if (!charges || directionCount > 1 || !hasLivePrices) return [];
-    const closeTimes = activity.closedTrades
-      .filter((trade) => trade.marketNameKey === nameKey)
-      .map((trade) => trade.closedAt);
-    return { source: 'charge', positions: members, charges, closeTimes };
+    return charges && directionCount === 1 ? { source: 'charge', positions: members, charges } : [];
   });
 }
 
-function findPoolGroups(positions: PositionValuation[], activity: RecentActivity): ChargeGroup[] {
-  const { latestChargesBySubject, closedTrades } = activity;
+function findPoolGroups(positions: PositionValuation[], activity: ChargeActivity): ChargeGroup[] {
+  const { latestChargesBySubject } = activity;
   const unnamedPositions = positions.filter(
     (valuation) => !latestChargesBySubject.has(getPositionNameKey(valuation)),
   );
@@ -61,22 +53,23 @@ function findPoolGroups(positions: PositionValuation[], activity: RecentActivity
     );
     if (hasUnknownRegion) return [];
 
-    const isInRegion = (valuation: PositionValuation) => getPoolRegion(valuation) === pool.region;
-    const outsideNameKeys = new Set([
-      ...latestChargesBySubject.keys(),
-      ...positions.filter((valuation) => !isInRegion(valuation)).map(getPositionNameKey),
-    ]);
-    const closeTimes = closedTrades
-      .filter((trade) => !outsideNameKeys.has(trade.marketNameKey))
-      .map((trade) => trade.closedAt);
-    const members = candidates.filter(isInRegion);
-    return { source: 'pooledCharge', positions: members, charges, closeTimes };
+    const members = candidates.filter((valuation) => getPoolRegion(valuation) === pool.region);
+    return { source: 'pooledCharge', positions: members, charges };
   });
+}
+
+/** The charges then also cover a deal whose notional is no longer known. */
+function hasTradeClosedSinceCharge(group: ChargeGroup, { closedTrades }: ChargeActivity): boolean {
+  const cutoff = getFundingCutoff(getLatestTime(group.charges));
+  const nameKeys = new Set(group.positions.map(getPositionNameKey));
+  return closedTrades.some(
+    ({ marketNameKey, closedAt }) => closedAt >= cutoff && nameKeys.has(marketNameKey),
+  );
 }
 
 export function findChargeGroups(
   positions: readonly PositionValuation[],
-  activity: RecentActivity,
+  activity: ChargeActivity,
 ): ChargeGroup[] {
   const chargeablePositions = positions.filter(
     ({ position, terms }) => terms.isLinear && !isDatedContract(position.instrument),
@@ -84,5 +77,5 @@ export function findChargeGroups(
   return [
     ...findMarketGroups(chargeablePositions, activity),
     ...findPoolGroups(chargeablePositions, activity),
-  ];
+  ].filter((group) => !hasTradeClosedSinceCharge(group, activity));
 }

@@ -41,7 +41,7 @@ test.each([
   ['a range across New Year', '31/12/26 to 03/01/27', 4],
   ['Friday to Sunday', '08/01/27 to 10/01/27', 3],
   ['Friday to Monday', '08/01/27 to 11/01/27', 3],
-  ['a Friday', '08/01/27', 3],
+  ['a single date, also on a Friday', '08/01/27', 1],
   ['a reversed range', '05/02/25 to 03/02/25', null],
   ['a date that does not exist', '31/02/25', null],
 ])('counts the nights of %s', (_name, dates, expected) => {

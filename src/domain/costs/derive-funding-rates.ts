@@ -1,56 +1,50 @@
 import { indexBy, upsertBy } from '../collections';
 import { Decimal, ZERO } from '../decimal';
-import { getKnownValues } from '../figure';
 import type { CurrencyCode } from '../money';
 import type { Timestamp } from '../time';
 import type { Transaction } from '../transaction';
 import type { AccountValuation } from '../valuation/account-valuation';
-import type { PositionValuation } from '../valuation/position-valuation';
+import { findChargeActivity, getLatestTime, type ChargeRow } from './charge-activity';
 import { findChargeGroups, type ChargeGroup } from './charge-groups';
 import { getFundingCutoff } from './funding-cutoff';
 import { DAYS_PER_YEAR, getFundingRateKey, type FundingRate } from './funding-rate';
-import { findRecentActivity, getLatestTime, type ChargeRow } from './recent-activity';
 import { isInCurrency } from './transaction-currency';
 
-/** Enough to reproduce a charge to the minor unit on a notional of 12 digits. */
+/** Reproduces a charge on a notional of 12 digits. Rounding up keeps a tie away from zero. */
 const RATE_DECIMALS = 10;
 
-function selectChargedPositions(group: ChargeGroup, charge: ChargeRow): PositionValuation[] {
-  const cutoff = getFundingCutoff(charge.transaction.occurredAt);
-  return group.positions.filter(({ position }) => (position.createdAt ?? 0) < cutoff);
+/** Returns the notional that was open at the cut-off, or null when it is 0 or unknown. */
+function calculateChargedNotional({ positions, charges }: ChargeGroup): Decimal | null {
+  const cutoff = getFundingCutoff(getLatestTime(charges));
+  let notional = ZERO;
+  for (const { position, exactNotional } of positions) {
+    if (position.createdAt === null) return null;
+    if (position.createdAt >= cutoff) continue;
+    if (!exactNotional.isKnown) return null;
+    notional = notional.plus(exactNotional.value);
+  }
+  return notional.isGreaterThan(0) ? notional : null;
 }
 
-/** Returns the yearly rate of one row, or null when its amount or notional is uncertain. */
-function calculateChargePercent(
-  group: ChargeGroup,
-  charge: ChargeRow,
+/** Returns null when the nights or the currency of a row are unknown. */
+function calculateCostPerNight(
+  charges: ChargeRow[],
   accountCurrency: CurrencyCode,
 ): Decimal | null {
-  const { transaction, nightCount } = charge;
-  if (nightCount === null || !isInCurrency(transaction, accountCurrency)) return null;
-
-  const positions = selectChargedPositions(group, charge);
-  // A fee from before every open position belongs to deals that are closed.
-  if (positions.length === 0) return ZERO;
-  const cutoff = getFundingCutoff(transaction.occurredAt);
-  if (group.closeTimes.some((closedAt) => closedAt >= cutoff)) return null;
-
-  const notionals = getKnownValues(positions.map(({ exactNotional }) => exactNotional));
-  const notional = notionals.reduce((total, value) => total.plus(value), ZERO);
-  if (notionals.length < positions.length || !notional.isGreaterThan(0)) return null;
-  const cost = new Decimal(transaction.amount).negated();
-  return cost.times(DAYS_PER_YEAR * 100).dividedBy(notional.times(nightCount));
+  let cost = ZERO;
+  for (const { transaction, nightCount } of charges) {
+    if (nightCount === null || !isInCurrency(transaction, accountCurrency)) return null;
+    cost = cost.minus(new Decimal(transaction.amount).dividedBy(nightCount));
+  }
+  return cost;
 }
 
 function calculateRatePercent(group: ChargeGroup, accountCurrency: CurrencyCode): Decimal | null {
-  if (group.positions.some(({ position }) => position.createdAt === null)) return null;
-  let ratePercent = ZERO;
-  for (const charge of group.charges) {
-    const chargePercent = calculateChargePercent(group, charge, accountCurrency);
-    if (chargePercent === null) return null;
-    ratePercent = ratePercent.plus(chargePercent);
-  }
-  return ratePercent.decimalPlaces(RATE_DECIMALS);
+  const notional = calculateChargedNotional(group);
+  const costPerNight = calculateCostPerNight(group.charges, accountCurrency);
+  if (!notional || !costPerNight) return null;
+  const ratePercent = costPerNight.times(DAYS_PER_YEAR * 100).dividedBy(notional);
+  return ratePercent.decimalPlaces(RATE_DECIMALS, Decimal.ROUND_UP);
 }
 
 function shouldReplaceRate(
@@ -70,12 +64,9 @@ function deriveGroupRates(
   accountCurrency: CurrencyCode,
 ): FundingRate[] {
   const { source, charges } = group;
-  const financing = charges.find((charge) => charge.kind === 'funding');
-  if (!financing) return [];
-
   // The time of the latest row, so that a fee that posts after its financing updates the rate.
-  const effectiveAt = getLatestTime(charges.map((charge) => charge.transaction));
-  const targets = selectChargedPositions(group, financing)
+  const effectiveAt = getLatestTime(charges);
+  const targets = group.positions
     .map(({ position }) => ({ epic: position.instrument.epic, direction: position.direction }))
     .filter((target) =>
       shouldReplaceRate(storedRateByKey.get(getFundingRateKey(target)), source, effectiveAt),
@@ -97,7 +88,7 @@ export function deriveFundingRates(
   storedRates: FundingRate[],
 ): FundingRate[] {
   const storedRateByKey = indexBy(storedRates, getFundingRateKey);
-  const updates = findChargeGroups(valuation.positions, findRecentActivity(transactions)).flatMap(
+  const updates = findChargeGroups(valuation.positions, findChargeActivity(transactions)).flatMap(
     (group) => deriveGroupRates(group, storedRateByKey, valuation.account.currency),
   );
   return updates.length === 0 ? storedRates : upsertBy(storedRates, updates, getFundingRateKey);

@@ -2,7 +2,6 @@ import { DAY_MS, type Timestamp } from '../time';
 
 /** No weekend and holiday together last longer, so a higher count is a misread text. */
 const MAX_NIGHT_COUNT = 14;
-const WEEKEND_NIGHT_COUNT = 3;
 const FRIDAY = 5;
 const MONDAY = 1;
 
@@ -28,10 +27,9 @@ export function parseNightCountFromDates(text: string): number | null {
   const [firstDate, lastDate] = (text.match(DATE_PATTERN) ?? []).map(parseDate);
   if (!firstDate || lastDate === null) return null;
 
-  // IG charges the weekend on Friday, whether the text ends there, on Sunday or on Monday.
-  const isFromFriday = getWeekday(firstDate) === FRIDAY;
-  if (lastDate === undefined) return isFromFriday ? WEEKEND_NIGHT_COUNT : 1;
+  if (lastDate === undefined) return 1;
   const dayDifference = (lastDate - firstDate) / DAY_MS;
-  const isFridayToMonday = isFromFriday && getWeekday(lastDate) === MONDAY;
+  // A range includes both of its dates, but the weekend is three nights also if it ends on Monday.
+  const isFridayToMonday = getWeekday(firstDate) === FRIDAY && getWeekday(lastDate) === MONDAY;
   return validateNightCount(isFridayToMonday ? dayDifference : dayDifference + 1);
 }
