@@ -3,6 +3,7 @@ import type { AccountKey } from './account';
 import type { AccountSummary, PositionSummary } from './account-summary';
 import { groupBy, indexBy } from './collections';
 import type { MarketDetails } from './market';
+import { isApproximateDistanceWithOrders } from './risk/account-risk';
 import { getDistancePercent } from './risk/distance';
 import type { MarginState } from './risk/thresholds';
 import type { Settings } from './settings';
@@ -50,7 +51,7 @@ function getAccountCloseOut({ risk }: AccountSummary): AccountCloseOut | null {
   return {
     distancePercent,
     includesOrders: distance !== risk.distances.closeOut,
-    isEstimate: risk.isEstimate || risk.leftOut.positions.totalCount > 0,
+    isEstimate: isApproximateDistanceWithOrders(risk),
     isReached: risk.state === 'closeOut',
   };
 }

@@ -1,7 +1,5 @@
-import { indexBy } from './collections';
-import { getFundingRateKey } from './costs/funding-rate';
 import type { HoldingCost } from './costs/holding-cost';
-import { isRateMissing } from './costs/missing-rates';
+import { groupPositionsWithoutRate } from './costs/missing-rates';
 import type { Cover } from './cover/cover';
 import type { CoverValuation } from './cover/cover-valuation';
 import type { DetachedCover } from './cover/detached-covers';
@@ -23,7 +21,9 @@ type PositionListKind =
 
 export type Check =
   | { kind: 'unreadableRows'; positionCount: number; orderCount: number }
-  | { kind: 'coverShortfall' | 'ordersExceedFreeFunds'; amount: Money }
+  | { kind: 'coverShortfall'; amount: Money }
+  /** `isLowerBound` means that the margin of some order is unknown. */
+  | { kind: 'ordersExceedFreeFunds'; amount: Money; isLowerBound: boolean }
   | { kind: 'rollAmbiguous'; detachedCover: DetachedCover }
   | { kind: 'partialClose'; position: PositionValuation; partialClose: PartialClose }
   | { kind: 'planSizeMismatch'; match: PlanMatch }
@@ -52,12 +52,14 @@ function checkRows({ valuation }: CheckInput): Check[] {
     : [];
 }
 
-function checkFunds({ funds: { shortfall, orderShortfall } }: CheckInput): Check[] {
-  const checks: Check[] = [];
-  if (shortfall?.cause === 'cover')
-    checks.push({ kind: 'coverShortfall', amount: shortfall.amount });
-  if (orderShortfall) checks.push({ kind: 'ordersExceedFreeFunds', amount: orderShortfall });
-  return checks;
+function checkCoverShortfall({ funds: { shortfall } }: CheckInput): Check[] {
+  return shortfall?.cause === 'cover' ? [{ kind: 'coverShortfall', amount: shortfall.amount }] : [];
+}
+
+function checkOrders({ funds: { orderShortfall, freeFundsAfterOrders } }: CheckInput): Check[] {
+  if (!orderShortfall) return [];
+  const isLowerBound = !freeFundsAfterOrders.isKnown;
+  return [{ kind: 'ordersExceedFreeFunds', amount: orderShortfall, isLowerBound }];
 }
 
 function checkRolls({ detachedCovers }: CheckInput): Check[] {
@@ -82,24 +84,22 @@ function checkPlans({ valuation, coverByDealId, plans }: CheckInput): Check[] {
   }));
 }
 
-function createListCheck(kind: PositionListKind, positions: readonly CheckedPosition[]): Check[] {
-  return positions.length > 0 ? [{ kind, positions: positions.map((p) => p.valuation) }] : [];
+function createListCheck(kind: PositionListKind, positions: PositionValuation[]): Check[] {
+  return positions.length > 0 ? [{ kind, positions }] : [];
 }
 
 function checkPositions({ positions }: CheckInput): Check[] {
-  const exhausted = positions.filter(({ cover }) => (cover?.lossPercentOfCover ?? 0) >= 100);
-  const uncovered = positions.filter(({ cover }) => !cover);
-  const unpriced = positions.filter(({ valuation }) => valuation.price.source !== 'live');
-  const withoutRateByKey = indexBy(
-    positions.filter(({ cost }) => isRateMissing(cost)),
-    ({ valuation: { position } }) =>
-      getFundingRateKey({ epic: position.instrument.epic, direction: position.direction }),
-  );
+  const selectPositions = (isMatch: (position: CheckedPosition) => boolean) =>
+    positions.filter(isMatch).map(({ valuation }) => valuation);
+  const exhausted = selectPositions(({ cover }) => (cover?.lossPercentOfCover ?? 0) >= 100);
+  const uncovered = selectPositions(({ cover }) => !cover);
+  const unpriced = selectPositions(({ valuation }) => valuation.price.source !== 'live');
+  const withoutRate = groupPositionsWithoutRate(positions).map(({ valuations }) => valuations[0]);
   return [
     ...createListCheck('coverExhausted', exhausted),
     ...createListCheck('coverMissing', uncovered),
     ...createListCheck('priceMissing', unpriced),
-    ...createListCheck('fundingRateMissing', [...withoutRateByKey.values()]),
+    ...createListCheck('fundingRateMissing', withoutRate),
   ];
 }
 
@@ -107,7 +107,8 @@ function checkPositions({ positions }: CheckInput): Check[] {
 export function findChecks(input: CheckInput): Check[] {
   return [
     ...checkRows(input),
-    ...checkFunds(input),
+    ...checkCoverShortfall(input),
+    ...checkOrders(input),
     ...checkRolls(input),
     ...checkPartialCloses(input),
     ...checkPlans(input),

@@ -1,17 +1,18 @@
-import type { AccountRisk } from '../domain/risk/account-risk';
+import {
+  isApproximateDistance,
+  isApproximateDistanceWithOrders,
+  type AccountRisk,
+} from '../domain/risk/account-risk';
 import { getDistancePercent, isShorterDistance } from '../domain/risk/distance';
 import type { LeftOutDeals } from '../domain/risk/projection-model';
 import { formatAccountDistance, formatDistancePercent } from './distance-text';
+import { ESTIMATE_NOTE } from './estimate';
 import { formatCount, formatNameList } from './text';
 
 interface DistanceNote {
   text: string;
   /** The real distance may be shorter than the one shown. */
   isWarning: boolean;
-}
-
-export function isApproximateDistance({ isEstimate, leftOut }: AccountRisk): boolean {
-  return isEstimate || leftOut.positions.totalCount > 0;
 }
 
 /** Reads both whole-account distances as one sentence. */
@@ -42,8 +43,7 @@ function formatOrderDistance(risk: AccountRisk): string | null {
   ) {
     return null;
   }
-  const isEstimate = isApproximateDistance(risk) || risk.leftOut.orders.totalCount > 0;
-  const figure = formatDistancePercent(percent, isEstimate);
+  const figure = formatDistancePercent(percent, isApproximateDistanceWithOrders(risk));
   return `${figure} to ${name === 'marginCall' ? 'a margin call' : 'close-out'} if your pending orders open.`;
 }
 
@@ -56,7 +56,7 @@ export function formatDistanceNotes(risk: AccountRisk): DistanceNote[] {
     notes.push({ text, isWarning: true });
   }
   if (risk.isEstimate) {
-    notes.push({ text: 'An estimate: a live price or a margin is missing.', isWarning: true });
+    notes.push({ text: ESTIMATE_NOTE, isWarning: true });
   }
   const orderText = formatOrderDistance(risk);
   if (orderText) notes.push({ text: orderText, isWarning: false });

@@ -66,7 +66,7 @@ export function formatCheck(check: Check, marginUsed: Money): CheckText {
       return {
         status: 'warning',
         label: 'Orders need more than is free',
-        detail: `${formatMoney(check.amount)} short if they all open`,
+        detail: `${check.isLowerBound ? 'At least ' : ''}${formatMoney(check.amount)} short if they all open`,
       };
     case 'rollAmbiguous':
       return {

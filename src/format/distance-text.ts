@@ -1,4 +1,5 @@
 import type { ByThreshold, Distance, PositionDistance } from '../domain/risk/distance';
+import { markEstimate } from './estimate';
 import { formatPoints } from './prices';
 import { formatDistance, formatDistanceMove } from './ratios';
 import { formatUnknownReason } from './sources';
@@ -25,7 +26,7 @@ export function formatThresholdName(threshold: ThresholdName): string {
 /** "12.5%", "≈12.5%". An unreachable distance (`Infinity`) reads "100%+", like any above 100. */
 export function formatDistancePercent(percent: number, isEstimate = false): string {
   const text = Number.isFinite(percent) ? formatDistance(percent) : '100%+';
-  return isEstimate ? `≈${text}` : text;
+  return markEstimate(text, isEstimate);
 }
 
 /** Describes a distance when all markets move. */
@@ -68,5 +69,5 @@ export function formatPositionDistance(
   const move = formatDistanceMove(
     distance.direction === 'fall' ? -distance.percent : distance.percent,
   );
-  return { figure: isEstimate ? `≈${move}` : move, caption: formatPoints(distance.points) };
+  return { figure: markEstimate(move, isEstimate), caption: formatPoints(distance.points) };
 }

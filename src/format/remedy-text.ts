@@ -6,14 +6,15 @@ import { formatMoney } from './money';
 function formatClosing(closing: MarginCallRemedy['closing'], summary: AccountSummary): string {
   const target = closing && summary.positionByDealId.get(closing.dealId);
   if (!closing || !target) return '';
-  const { position, terms } = target.valuation;
+  const { position, terms, price } = target.valuation;
   // The size is named even for a whole position, because a market can hold several.
   const size = formatSize(
     { ...position, size: closing.size },
     summary.valuation.account.type,
     terms.details,
   );
-  return ` So would closing ${closing.isWholePosition ? 'all ' : ''}${size} of ${position.instrument.name}.`;
+  const text = ` So would closing ${closing.isWholePosition ? 'all ' : ''}${size} of ${position.instrument.name}.`;
+  return price.source === 'live' ? text : `${text} That is an estimate: it has no live price.`;
 }
 
 /** States what would restore the margin-call level, without recommending it. */

@@ -1,10 +1,11 @@
 import type { Fill } from '../domain/risk/deal-projection';
-import type { MoveError } from '../domain/risk/move';
-import { MAX_MOVE_PERCENT } from '../domain/risk/move';
+import { MAX_MOVE_PERCENT, type MoveError } from '../domain/risk/move';
+import type { LeftOutDeals } from '../domain/risk/projection-model';
 import type { AssetClass, MoveTarget } from '../domain/risk/scenario';
 import type { StressResult } from '../domain/risk/stress-test';
 import type { MarginState } from '../domain/risk/thresholds';
 import { formatNumber } from './digits';
+import { ESTIMATE_NOTE, markEstimate } from './estimate';
 import { formatMarginLevel, formatPercent } from './ratios';
 import { formatCount, formatNameList } from './text';
 
@@ -40,19 +41,27 @@ export function formatStressState({ state, finalState, isNearMarginCall }: Stres
 /** "77%", "≈77%", or "No margin" when `levelPercent` is null. */
 export function formatProjectedLevel(levelPercent: number | null, isEstimate = false): string {
   if (levelPercent === null) return 'No margin';
-  return `${isEstimate ? '≈' : ''}${formatMarginLevel(levelPercent)}`;
+  return markEstimate(formatMarginLevel(levelPercent), isEstimate);
+}
+
+function formatLeftOutPositions({ deals, unreadableCount, totalCount }: LeftOutDeals): string {
+  return unreadableCount === 0
+    ? formatNameList(deals.map(({ marketName }) => marketName))
+    : formatCount(totalCount, 'position');
 }
 
 /** Says what makes every result of an account incomplete. Empty when nothing does. */
-export function formatStressCaveat({ leftOut, isEstimate }: StressResult): string {
-  const { totalCount, deals } = leftOut.positions;
-  const leftOutText =
-    deals.length === totalCount
-      ? formatNameList(deals.map(({ marketName }) => marketName))
-      : formatCount(totalCount, 'position');
+export function formatStressCaveat(result: StressResult): string {
+  const { leftOut, ignoredOrderCount, isEstimate } = result;
+  const leftOutText = [
+    leftOut.positions.totalCount > 0 && formatLeftOutPositions(leftOut.positions),
+    ignoredOrderCount > 0 && formatCount(ignoredOrderCount, 'pending order'),
+  ]
+    .filter(Boolean)
+    .join(' and ');
   return [
-    totalCount > 0 && `Leaves out ${leftOutText}, so it could be worse.`,
-    isEstimate && 'An estimate: a live price or a margin is missing.',
+    leftOutText && `Leaves out ${leftOutText}, so it could be worse.`,
+    isEstimate && ESTIMATE_NOTE,
   ]
     .filter(Boolean)
     .join(' ');

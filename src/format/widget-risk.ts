@@ -4,7 +4,7 @@ import {
   calculateBarSegments,
   calculateScaleFraction,
 } from '../domain/distance-scale';
-import type { AccountRisk } from '../domain/risk/account-risk';
+import { isApproximateDistance, type AccountRisk } from '../domain/risk/account-risk';
 import { getDistancePercent } from '../domain/risk/distance';
 import type { WidgetRisk } from '../domain/widget-snapshot';
 import { formatDistancePercent } from './distance-text';
@@ -27,13 +27,8 @@ function createStatusHeadline(tone: WidgetRisk['tone'], text: string, gaugeText:
   };
 }
 
-function createHeadline({
-  state,
-  distances,
-  positions,
-  leftOut,
-  isEstimate,
-}: AccountRisk): Headline {
+function createHeadline(risk: AccountRisk): Headline {
+  const { state, distances, positions, leftOut } = risk;
   if (state === 'closeOut') return createStatusHeadline('loss', 'At close-out', 'Close-out');
   if (state === 'marginCall') return createStatusHeadline('warning', 'Margin call', 'Call');
 
@@ -48,7 +43,7 @@ function createHeadline({
   if (percent === null) return createStatusHeadline('warning', 'Risk unknown', '?');
 
   const isPartial = leftOutCount > 0;
-  const distanceText = formatDistancePercent(percent, isEstimate || isPartial);
+  const distanceText = formatDistancePercent(percent, isApproximateDistance(risk));
   const leftOutText = isPartial ? `, ${leftOutCount} left out` : '';
   const leftOutSentence = isPartial
     ? ` This leaves out ${formatCount(leftOutCount, 'position')}.`

@@ -3,7 +3,7 @@ import { getDirectionSign } from '../deal';
 import type { Quote } from '../market';
 import { convertMoneyToNumber, type Money } from '../money';
 import { calculatePlannedMarginCallDistance } from '../risk/account-distance';
-import type { AccountRisk } from '../risk/account-risk';
+import { isApproximateDistance, type AccountRisk } from '../risk/account-risk';
 import type { Distance } from '../risk/distance';
 import { getClosingPrice, getOpeningPrice } from '../valuation/price';
 import type { PlanTerms } from './plan-terms';
@@ -39,6 +39,6 @@ export function calculatePlanDistance(
       closingPrice: calculateClosingPrice(terms, quote).toNumber(),
       margin: convertMoneyToNumber(margin),
     }),
-    isEstimate: risk.isEstimate,
+    isEstimate: isApproximateDistance(risk),
   };
 }

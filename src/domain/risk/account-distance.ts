@@ -42,24 +42,6 @@ export function solveAccountDistance(
   return isUnknown ? { kind: 'unknown', reason: 'positionsLeftOut' } : solution;
 }
 
-function solveMarginCallDistance(
-  account: Pick<ProjectionModel, 'current' | 'leftOut'>,
-  markets: Iterable<MarketDeals>,
-  thresholds: Thresholds,
-): Distance {
-  const paths = [...markets].map((market) => projectMarket(market, WITHOUT_ORDERS));
-  const threshold = convertPercentToFraction(thresholds.marginCallPercent);
-  return solveAccountDistance(account, paths, threshold);
-}
-
-/** Returns the whole-account distance to a margin call, without orders. */
-export function calculateMarginCallDistance(
-  model: ProjectionModel,
-  thresholds: Thresholds,
-): Distance {
-  return solveMarginCallDistance(model, model.marketByKey.values(), thresholds);
-}
-
 /** Returns both whole-account distances, without orders. */
 export function calculateAccountDistances(
   model: ProjectionModel,
@@ -71,7 +53,7 @@ export function calculateAccountDistances(
   return mapThresholds(thresholds, (threshold) => solveAccountDistance(model, paths, threshold));
 }
 
-/** Returns `calculateMarginCallDistance` after `planned` has opened and paid the spread. */
+/** Returns the whole-account distance, without orders, after `planned` has paid its spread. */
 export function calculatePlannedMarginCallDistance(
   model: ProjectionModel,
   thresholds: Thresholds,
@@ -95,6 +77,7 @@ export function calculatePlannedMarginCallDistance(
     equity: model.current.equity + sign * unitValue * (closingPrice - openingPrice),
     margin: model.current.margin + margin,
   };
-  const account = { current, leftOut: model.leftOut };
-  return solveMarginCallDistance(account, marketByKey.values(), thresholds);
+  const paths = [...marketByKey.values()].map((market) => projectMarket(market, WITHOUT_ORDERS));
+  const threshold = convertPercentToFraction(thresholds.marginCallPercent);
+  return solveAccountDistance({ current, leftOut: model.leftOut }, paths, threshold);
 }

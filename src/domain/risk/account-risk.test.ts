@@ -160,6 +160,13 @@ describe('pending orders', () => {
     expect(risk.shortestDistances).toEqual(risk.distances);
   });
 
+  it('open without the closing side of their quote', () => {
+    const orders = [buildOrder({ quote: { bid: null, offer: '10000' } })];
+    expect(buildRisk({ orders, equity: 2350 }).distancesWithOrders.marginCall).toEqual(
+      reachable(12),
+    );
+  });
+
   it('are left out without a quote', () => {
     const orders = [buildOrder({ quote: { bid: null, offer: null } })];
     expect(buildRisk({ orders }).leftOut.orders.deals).toEqual([

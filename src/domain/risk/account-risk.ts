@@ -32,6 +32,15 @@ export interface AccountRisk {
   remedy: MarginCallRemedy | null;
 }
 
+/** The whole-account distances rest on an estimate or leave a position out. */
+export function isApproximateDistance({ isEstimate, leftOut }: AccountRisk): boolean {
+  return isEstimate || leftOut.positions.totalCount > 0;
+}
+
+export function isApproximateDistanceWithOrders(risk: AccountRisk): boolean {
+  return isApproximateDistance(risk) || risk.leftOut.orders.totalCount > 0;
+}
+
 function calculateEquityUsedPercent({ equity, marginUsed }: AccountValuation): number | null {
   const equityMinorUnits = getMinorUnits(equity);
   return equityMinorUnits > 0 ? (getMinorUnits(marginUsed) * 100) / equityMinorUnits : null;

@@ -38,6 +38,21 @@ describe('position distance', () => {
     });
   });
 
+  it.each([
+    ['an estimate beside an option on the same underlying', 'FT100', true],
+    ['no estimate beside an option on another underlying', 'GC', false],
+  ])('is %s', (_name, marketId, expected) => {
+    const option = buildMarket(marketId, { epic: 'OPTION', type: 'OPT_INDICES' });
+    const risk = buildRisk({
+      positions: [
+        buildPosition(),
+        buildPosition({ dealId: 'OPTION', instrument: option.instrument }),
+      ],
+      marketDetails: [buildMarketDetails(), option],
+    });
+    expect(risk.closestPosition.isEstimate).toBe(expected);
+  });
+
   it('is shared by contracts on one underlying', () => {
     const dated = buildMarket('FT100', { epic: 'IX.D.FTSE.MONTH1.IP' });
     const risk = buildRisk({

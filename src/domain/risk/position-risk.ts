@@ -26,7 +26,7 @@ export interface PositionRisk extends ByThreshold<PositionDistance> {
   dealId: string;
   /** The account holds both a buy and a sell in this market. */
   isHedged: boolean;
-  /** A position in this market has a fallback price or an unknown margin. */
+  /** A position in this market has a fallback price or an unknown margin, or is left out. */
   isEstimate: boolean;
 }
 
@@ -68,13 +68,17 @@ export function calculatePositionRisks(
   markets: readonly { market: ProjectedMarket; paths: MarketPaths }[],
 ): PositionRisk[] {
   const positionsByMarket = groupBy(model.positions, ({ market }) => market);
+  // A position that is left out has an unknown margin, so its market is one of these.
+  const estimatedMarketKeys = new Set(
+    model.valuation.positions.filter(isEstimatedPosition).map(({ terms }) => terms.marketKey),
+  );
   const rows = markets.flatMap(({ market, paths }) => {
     const positions = positionsByMarket.get(market) ?? [];
     const { marginCall, closeOut } = mapThresholds(thresholds, (threshold) =>
       solveMarketMove(model.current, paths, threshold),
     );
     const isHedged = new Set(positions.map(({ valuation }) => valuation.terms.sign)).size > 1;
-    const isEstimate = positions.some(({ valuation }) => isEstimatedPosition(valuation));
+    const isEstimate = estimatedMarketKeys.has(market.key);
     return positions.map((position) => {
       const risk = {
         dealId: position.projected.dealId,

@@ -98,7 +98,8 @@ export function createProjectedOrder(
   if (!valuation.margin.isKnown) return valuation.margin;
   if (!terms.unitValue.isKnown) return terms.unitValue;
   const openingPrice = getOpeningPrice(order)?.toNumber();
-  const closingPrice = getClosingPrice(order)?.toNumber();
+  // Without its closing side the spread is unknown, but the order can still open.
+  const closingPrice = getClosingPrice(order)?.toNumber() ?? openingPrice;
   const level = terms.level.toNumber();
   if (!openingPrice || !closingPrice || level <= 0) return createUnknown('priceUnavailable');
 

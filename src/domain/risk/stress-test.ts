@@ -60,6 +60,8 @@ export interface StressResult {
   fills: Fill[];
   unmovedMarkets: ProjectedMarket[];
   leftOut: ProjectionModel['leftOut'];
+  /** The left-out orders that could have opened: 0 unless `shouldFillOrders`. */
+  ignoredOrderCount: number;
   isEstimate: boolean;
 }
 
@@ -110,7 +112,7 @@ function getStressState(worst: WorstPoint, thresholds: Thresholds): MarginState 
 }
 
 export function evaluateStress(prepared: PreparedStress, progress: number): StressResult {
-  const { model, thresholds } = prepared.input;
+  const { model, thresholds, options } = prepared.input;
   const { currency } = model.valuation.account;
   const { account, worst, finalPoint } = evaluateStressPath(prepared.path, progress);
   const state = getStressState(worst, thresholds);
@@ -136,6 +138,7 @@ export function evaluateStress(prepared: PreparedStress, progress: number): Stre
       .map(({ fill }) => fill),
     unmovedMarkets: prepared.unmovedMarkets,
     leftOut: model.leftOut,
+    ignoredOrderCount: options.shouldFillOrders ? model.leftOut.orders.totalCount : 0,
     isEstimate: model.isEstimate,
   };
 }

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
-import type { AccountRisk } from '../../../domain/risk/account-risk';
-import { isApproximateDistance } from '../../../format/account-distance-notes';
+import { isApproximateDistance, type AccountRisk } from '../../../domain/risk/account-risk';
 import { formatAccountDistance, type ThresholdName } from '../../../format/distance-text';
 import { formatMarginLevel } from '../../../format/ratios';
 import { SplitLine } from '../../components/SplitLine';
