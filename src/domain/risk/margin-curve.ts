@@ -1,5 +1,6 @@
 import type { Fill } from './deal-projection';
-import type { MarketStress, MoveRange } from './market-stress';
+import type { MarketStress } from './market-stress';
+import type { MoveRange } from './move-range';
 import { removeFloatError } from './precision';
 import { calculateMarginLevelPercent, evaluateSegment, type PathSegment } from './projection';
 import { isProgressReached, type StressPath } from './stress-path';

@@ -8,12 +8,8 @@ import {
 } from '../../../test/builders/domain';
 import { buildMarket, buildStressInput } from '../../../test/builders/risk';
 import { calculateMarginCurve } from './margin-curve';
-import {
-  evaluateMarketStress,
-  extendRange,
-  listStressMarkets,
-  prepareMarketStress,
-} from './market-stress';
+import { evaluateMarketStress, listStressMarkets, prepareMarketStress } from './market-stress';
+import { extendRange } from './move-range';
 import { calculateMovedPrice, convertPercentToPoints, convertPointsToPercent } from './move';
 
 function prepareFtseStress(account = {}, options = {}) {

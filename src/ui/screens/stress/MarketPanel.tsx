@@ -1,11 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import type { ProjectionOptions } from '../../../domain/risk/deal-projection';
-import {
-  evaluateMarketStress,
-  extendRange,
-  prepareMarketStress,
-} from '../../../domain/risk/market-stress';
+import { evaluateMarketStress, prepareMarketStress } from '../../../domain/risk/market-stress';
+import { extendRange } from '../../../domain/risk/move-range';
 import type { ProjectedMarket } from '../../../domain/risk/projection-model';
 import type { StressInput } from '../../../domain/risk/stress-test';
 import { formatSignedPercent } from '../../../format/ratios';

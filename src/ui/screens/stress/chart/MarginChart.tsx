@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calculateMarginCurve } from '../../../../domain/risk/margin-curve';
-import type { MarketStress, MoveRange } from '../../../../domain/risk/market-stress';
+import type { MarketStress } from '../../../../domain/risk/market-stress';
+import type { MoveRange } from '../../../../domain/risk/move-range';
 import { spacing } from '../../../../theme/layout';
 import { calculateChartLayout, CHART_HEIGHT, type ChartData } from './chart-layout';
 import { formatChartSummary } from './chart-summary';
