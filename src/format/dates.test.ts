@@ -4,7 +4,7 @@ import { formatDate, formatMonth, formatSyncTime } from './dates';
 const NOW = Date.parse('2027-01-11T14:30');
 
 describe('formatDate', () => {
-  it.each([
+  test.each([
     ['2027-01-08T23:59', '8 Jan'],
     ['2026-12-31T23:59', '31 Dec 2026'],
   ])('writes %s as %s', (localTime, expected) => {
@@ -13,13 +13,13 @@ describe('formatDate', () => {
 });
 
 describe('formatMonth', () => {
-  it('writes the month in full with its year', () => {
+  test('writes the month in full with its year', () => {
     expect(formatMonth(NOW)).toBe('January 2027');
   });
 });
 
 describe('formatSyncTime', () => {
-  it.each([
+  test.each([
     ['2027-01-11T00:05', '00:05'],
     ['2027-01-10T23:59', 'Sun 23:59'],
     ['2027-01-05T14:30', 'Tue 14:30'],

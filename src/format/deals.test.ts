@@ -4,7 +4,7 @@ import { formatDeal, formatExpiry, formatSizeParts } from './deals';
 const share = buildInstrument({ type: 'SHARES' });
 
 describe('formatDeal', () => {
-  it.each([
+  test.each([
     ['Buy £4 a point', 'spreadBet', { size: '4' }],
     ['Sell £0.60 a point', 'spreadBet', { size: '0.6', direction: 'sell' }],
     ['Buy $0.125 a point', 'spreadBet', { size: '0.125', currency: 'USD' }],
@@ -16,7 +16,7 @@ describe('formatDeal', () => {
     expect(formatDeal(buildPosition(overrides), accountType, null)).toBe(expected);
   });
 
-  it('prefers the unit in the market details to that of the instrument type', () => {
+  test('prefers the unit in the market details to that of the instrument type', () => {
     const position = buildPosition({ size: '2', instrument: share });
     const details = buildMarketDetails({ sizeUnit: 'contracts' });
     expect(formatDeal(position, 'cfd', details)).toBe('Buy 2 contracts');
@@ -24,14 +24,14 @@ describe('formatDeal', () => {
 });
 
 describe('formatSizeParts', () => {
-  it('separates the figure from its unit', () => {
+  test('separates the figure from its unit', () => {
     const parts = formatSizeParts(buildPosition({ size: '1.03' }), 'spreadBet', null);
     expect(parts).toEqual({ figure: '£1.03', unit: 'a point' });
   });
 });
 
 describe('formatExpiry', () => {
-  it.each([
+  test.each([
     ['DFB', 'Daily'],
     ['-', 'No expiry'],
     ['MAR-27', 'Mar 2027'],

@@ -10,7 +10,7 @@ import {
 const createPounds = (amount) => createMoney(amount, 'GBP');
 
 describe('formatMoney', () => {
-  it.each([
+  test.each([
     ['4210.54', 'GBP', '£4,210.54'],
     ['-136.2', 'GBP', '−£136.20'],
     ['-0.004', 'GBP', '£0.00'],
@@ -27,7 +27,7 @@ describe('formatMoney', () => {
 });
 
 describe('formatSignedMoney', () => {
-  it.each([
+  test.each([
     ['552', '+£552.00'],
     ['-78', '−£78.00'],
     ['0', '£0.00'],
@@ -37,7 +37,7 @@ describe('formatSignedMoney', () => {
 });
 
 describe('formatTrimmedMoney', () => {
-  it.each([
+  test.each([
     ['4000', '£4,000'],
     ['4000.5', '£4,000.50'],
   ])('writes %s as %s', (amount, expected) => {
@@ -46,7 +46,7 @@ describe('formatTrimmedMoney', () => {
 });
 
 describe('formatShortMoney', () => {
-  it.each([
+  test.each([
     ['4210.99', '£4,210'],
     ['0.99', '£0'],
     ['-0.01', '−£1'],
@@ -56,12 +56,12 @@ describe('formatShortMoney', () => {
 });
 
 describe('formatMoneyParts', () => {
-  it('keeps the sign and symbol with the major part', () => {
+  test('keeps the sign and symbol with the major part', () => {
     const parts = formatMoneyParts(createPounds('552'), { hasPlusSign: true });
     expect(parts).toEqual({ major: '+£552', minor: '.00' });
   });
 
-  it('gives yen no minor part', () => {
+  test('gives yen no minor part', () => {
     expect(formatMoneyParts(createMoney('4210', 'JPY'))).toEqual({ major: '¥4,210', minor: '' });
   });
 });

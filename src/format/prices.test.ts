@@ -9,7 +9,7 @@ import {
 } from './prices';
 
 describe('formatPrice', () => {
-  it.each([
+  test.each([
     ['9862.0', '9,862'],
     ['7136.4', '7,136.4'],
     ['1.05847', '1.05847'],
@@ -19,7 +19,7 @@ describe('formatPrice', () => {
 });
 
 describe('formatTriggerPrice', () => {
-  it.each([
+  test.each([
     [7136.31, '10000', '1', '7,136.4'],
     [12863.69, '10000', '1', '12,863.6'],
     [8862.0000000001, '10000', '1', '8,862'],
@@ -31,7 +31,7 @@ describe('formatTriggerPrice', () => {
     expect(formatTriggerPrice(trigger, current, scalingFactor)).toBe(expected);
   });
 
-  it('stays between the trigger and the current price', () => {
+  test('stays between the trigger and the current price', () => {
     const price = fc.integer({ min: 1, max: 1e12 }).map((n) => new Decimal(n).shiftedBy(-7));
     fc.assert(
       fc.property(price, price, fc.constantFrom(1, 100, 10_000), (trigger, current, scaling) => {
@@ -44,7 +44,7 @@ describe('formatTriggerPrice', () => {
 });
 
 describe('formatPoints', () => {
-  it.each([
+  test.each([
     [2863.9, '2,863 points'],
     [-462, '462 points'],
     [12.59, '12.5 points'],
@@ -56,7 +56,7 @@ describe('formatPoints', () => {
 });
 
 describe('formatSignedPoints', () => {
-  it.each([
+  test.each([
     [-2500, '−2,500'],
     [12.5, '+12.5'],
   ])('writes %p as %s', (points, expected) => {

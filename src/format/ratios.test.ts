@@ -76,7 +76,7 @@ describe.each([
     ],
   },
 ])('$format.name', ({ format, cases }) => {
-  it.each(cases)('writes %p as %s', (value, expected) => {
+  test.each(cases)('writes %p as %s', (value, expected) => {
     expect(format(value)).toBe(expected);
   });
 });

@@ -7,7 +7,7 @@ import {
 } from './sources';
 
 describe('formatExchangeRate', () => {
-  it.each([
+  test.each([
     ['1.270712', 'USD', '£1 = $1.2707'],
     ['1.2', 'EUR', '£1 = €1.20'],
     ['198.4567', 'JPY', '£1 = ¥198.46'],
@@ -17,7 +17,7 @@ describe('formatExchangeRate', () => {
 });
 
 describe('formatExchangeRateSource', () => {
-  it.each([
+  test.each([
     [{ source: 'accountCurrency' }, null],
     [{ source: 'broker' }, 'IG’s rate'],
     [{ source: 'bundled', date: '2026-12-31' }, 'Built-in rate from 31 Dec 2026'],
@@ -30,7 +30,7 @@ describe('formatPriceSource', () => {
   const recordedAt = Date.parse('2027-01-08T16:30');
   const now = Date.parse('2027-01-11T14:30');
 
-  it.each([
+  test.each([
     ['live', null],
     ['stored', 'Last price from 8 Jan'],
     ['typed', 'Your price from 8 Jan'],
@@ -41,7 +41,7 @@ describe('formatPriceSource', () => {
 });
 
 describe('formatUnknownReason', () => {
-  it('names missing market details', () => {
+  test('names missing market details', () => {
     expect(formatUnknownReason('marketDetailsUnavailable')).toBe('Market details unavailable');
   });
 });

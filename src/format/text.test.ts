@@ -1,7 +1,7 @@
 import { formatCount, formatNameList } from './text';
 
 describe('formatCount', () => {
-  it.each([
+  test.each([
     [0, '0 positions'],
     [1, '1 position'],
     [1200, '1,200 positions'],
@@ -9,13 +9,13 @@ describe('formatCount', () => {
     expect(formatCount(count, 'position')).toBe(expected);
   });
 
-  it('uses an irregular plural', () => {
+  test('uses an irregular plural', () => {
     expect(formatCount(2, 'rate is', 'rates are')).toBe('2 rates are');
   });
 });
 
 describe('formatNameList', () => {
-  it.each([
+  test.each([
     [[], ''],
     [['A'], 'A'],
     [['A', 'B'], 'A and B'],

@@ -27,7 +27,7 @@ function expectParsedValue(text, options, expected) {
 }
 
 describe('parseTypedNumber', () => {
-  it('returns a finite value or a message for any text', () => {
+  test('returns a finite value or a message for any text', () => {
     fc.assert(
       fc.property(typedTexts, fieldOptions, (text, options) => {
         const result = parseTypedNumber(text, options);
@@ -37,7 +37,7 @@ describe('parseTypedNumber', () => {
     );
   });
 
-  it.each([formatMoney, formatSignedMoney, formatTrimmedMoney])('inverts %p', (format) => {
+  test.each([formatMoney, formatSignedMoney, formatTrimmedMoney])('inverts %p', (format) => {
     fc.assert(
       fc.property(fc.integer({ min: -1e11, max: 1e11 }), currencies, (minorUnits, currency) => {
         const money = createMoneyFromMinorUnits(minorUnits, currency);
@@ -48,7 +48,7 @@ describe('parseTypedNumber', () => {
     );
   });
 
-  it.each([
+  test.each([
     [formatSignedPercent, { kind: 'percent', isSigned: true }, createDecimals(-10_000, 99_999, 2)],
     [formatLeverage, { kind: 'leverage' }, createDecimals(1, 1e7, 2)],
     [formatPlainNumber, { kind: 'price' }, createDecimals(1, 1e8, 3)],
@@ -59,7 +59,7 @@ describe('parseTypedNumber', () => {
     );
   });
 
-  it('inverts formatPrice given a reference price', () => {
+  test('inverts formatPrice given a reference price', () => {
     const prices = fc.oneof(createDecimals(1, 1e6, 0), createDecimals(1, 1e6, 3));
     fc.assert(
       fc.property(prices, (price) => {

@@ -18,7 +18,7 @@ const OPTIONS_BY_FIELD = {
 const parseField = (field, text) => parseTypedNumber(text, OPTIONS_BY_FIELD[field]);
 
 describe('parseTypedNumber', () => {
-  it.each([
+  test.each([
     ['pounds', '£1,250.50', '1250.5'],
     ['pounds', '1250,5', '1250.5'],
     ['pounds', '1.250,50', '1250.5'],
@@ -67,7 +67,7 @@ describe('parseTypedNumber', () => {
     expect(parseField(field, text)).toEqual({ isValid: true, value: new Decimal(expected) });
   });
 
-  it.each([
+  test.each([
     ['pounds', ' \u200B', 'empty'],
     ['pounds', '1'.repeat(41), 'tooLong'],
     ['pounds', '100000000001', 'tooLarge'],
@@ -111,7 +111,7 @@ describe('parseTypedNumber', () => {
     expect(parseField(field, text)).toMatchObject({ isValid: false, code });
   });
 
-  it.each([
+  test.each([
     ['pounds', '1.250', 'Is that 1250 or 1.25? Type the one you mean.'],
     ['percent', '4,125', 'Is that 4125 or 4.125? Type 4125, or 4,1250 for the decimal.'],
     ['pounds', '33.333', 'Is that 33333 or 33.33? Type the one you mean.'],

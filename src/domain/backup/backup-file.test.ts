@@ -36,11 +36,11 @@ function listFields(value, path = []) {
 }
 
 describe('stored fixtures', () => {
-  it('include the current version', () => {
+  test('include the current version', () => {
     expect(JSON.parse(readFixture(BACKUP_VERSION)).version).toBe(BACKUP_VERSION);
   });
 
-  it('restore all user data of version 1', () => {
+  test('restore all user data of version 1', () => {
     expect(applyRestore(EMPTY_STORED_DATA, parseBackup(fixtureText).backup)).toEqual({
       ...EMPTY_STORED_DATA,
       settings: fullData.settings,
@@ -54,13 +54,13 @@ describe('stored fixtures', () => {
 });
 
 describe('createBackupText', () => {
-  it('writes user data and nothing else', () => {
+  test('writes user data and nothing else', () => {
     expect(JSON.parse(createBackupText(fullData, NOW).text)).toEqual(
       JSON.parse(readFixture(BACKUP_VERSION)),
     );
   });
 
-  it('writes a file that restores any covers unchanged', () => {
+  test('writes a file that restores any covers unchanged', () => {
     const coverArbitrary = fc
       .record({
         dealId: fc.string({ unit: 'binary', minLength: 1 }),
@@ -82,7 +82,7 @@ describe('createBackupText', () => {
     );
   });
 
-  it('refuses data whose file would exceed the size limit', () => {
+  test('refuses data whose file would exceed the size limit', () => {
     const covers = Array.from({ length: 30_000 }, (_, index) =>
       buildCover({ dealId: `DEAL${index}` }),
     );
@@ -92,7 +92,7 @@ describe('createBackupText', () => {
     });
   });
 
-  it('refuses data whose file would be invalid', () => {
+  test('refuses data whose file would be invalid', () => {
     const data = buildStoredData({ covers: [buildCover({ amount: 'NaN' })] });
 
     expect(createBackupText(data, NOW).refusal).toEqual({
@@ -103,7 +103,7 @@ describe('createBackupText', () => {
 });
 
 describe('createBackupFileName', () => {
-  it('contains the local date and time', () => {
+  test('contains the local date and time', () => {
     expect(createBackupFileName(new Date(2027, 0, 11, 9, 5).getTime())).toBe(
       'position-tracker-backup-2027-01-11-0905.json',
     );
@@ -111,7 +111,7 @@ describe('createBackupFileName', () => {
 });
 
 describe('parseBackup', () => {
-  it.each([
+  test.each([
     ['a byte order mark', `\uFEFF${fixtureText}`],
     ['CRLF line endings', fixtureText.replaceAll('\n', '\r\n')],
     ['a prototype key', fixtureText.replace('{', '{"__proto__":{"isAdmin":true},')],
@@ -119,7 +119,7 @@ describe('parseBackup', () => {
     expect(parseBackup(text)).toStrictEqual(parseBackup(fixtureText));
   });
 
-  it.each([
+  test.each([
     ['white space', ' \n', 'empty'],
     ['CSV', 'market,cover\nFTSE,100', 'notBackup'],
     ['other JSON', '{"version":2}', 'notBackup'],
@@ -131,7 +131,7 @@ describe('parseBackup', () => {
     expect(parseBackup(text).refusal.reason).toBe(reason);
   });
 
-  it.each([
+  test.each([
     ['accounts.0.covers.0.amount', '0.00'],
     ['accounts.0.covers.0.amount', '-5'],
     ['accounts.0.covers.0.amount', '1e3'],
@@ -154,7 +154,7 @@ describe('parseBackup', () => {
     expect(parseBackup(replaceField(field, value)).refusal).toEqual({ reason: 'damaged', field });
   });
 
-  it('returns a refusal or restorable data for any value in any field', () => {
+  test('returns a refusal or restorable data for any value in any field', () => {
     const fieldArbitrary = fc.constantFrom(...listFields(JSON.parse(fixtureText)));
 
     fc.assert(

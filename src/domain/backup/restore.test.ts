@@ -26,7 +26,7 @@ function restoreAccount(stored, backedUp) {
 }
 
 describe('applyRestore', () => {
-  it('deletes nothing that the backup lacks', () => {
+  test('deletes nothing that the backup lacks', () => {
     expect(applyRestore(fullData, createBackup(buildStoredData()))).toEqual(fullData);
   });
 
@@ -43,16 +43,16 @@ describe('applyRestore', () => {
     ],
     ['typedPrices', 'the later price', typedPrice, { ...typedPrice, price: '1', recordedAt: 1 }],
   ])('in %s, selects %s', (list, _, expected, other) => {
-    it('from the phone', () => {
+    test('from the phone', () => {
       expect(restoreAccount({ [list]: [expected] }, { [list]: [other] })[list]).toEqual([expected]);
     });
 
-    it('from the backup', () => {
+    test('from the backup', () => {
       expect(restoreAccount({ [list]: [other] }, { [list]: [expected] })[list]).toEqual([expected]);
     });
   });
 
-  it('does not release a cover that is open on the phone', () => {
+  test('does not release a cover that is open on the phone', () => {
     const { covers } = restoreAccount(
       { covers: [olderCover] },
       { covers: [{ ...newerCover, releasedAt: NOW }] },
@@ -61,7 +61,7 @@ describe('applyRestore', () => {
     expect(covers[0].releasedAt).toBeNull();
   });
 
-  it('orders plans by creation time', () => {
+  test('orders plans by creation time', () => {
     const earlierPlan = { ...openPlan, id: 'earlier', createdAt: 1 };
 
     expect(restoreAccount({ plans: [openPlan] }, { plans: [earlierPlan] }).plans).toEqual([
@@ -70,7 +70,7 @@ describe('applyRestore', () => {
     ]);
   });
 
-  it('keeps thresholds that the user changed', () => {
+  test('keeps thresholds that the user changed', () => {
     const thresholds = { marginCallPercent: '90', closeOutPercent: '40' };
 
     expect(restoreAccount({ thresholds: customThresholds }, { thresholds }).thresholds).toEqual(
@@ -78,7 +78,7 @@ describe('applyRestore', () => {
     );
   });
 
-  it('keeps a scenario that the phone also holds', () => {
+  test('keeps a scenario that the phone also holds', () => {
     const scenarios = [{ ...fullData.scenarios[0], name: 'Renamed' }];
 
     expect(applyRestore(fullData, createBackup({ ...fullData, scenarios })).scenarios).toEqual(
@@ -94,11 +94,11 @@ describe('previewRestore', () => {
     return previewRestore(stored, createBackup(backedUp)).accounts[0];
   }
 
-  it('counts added, changed and kept items', () => {
+  test('counts added, changed and kept items', () => {
     expect(previewCovers().covers).toEqual({ addedCount: 1, changedCount: 1, keptCount: 1 });
   });
 
-  it('lists the market and both amounts of each cover that changes', () => {
+  test('lists the market and both amounts of each cover that changes', () => {
     expect(previewCovers().coverChanges).toEqual([
       {
         dealId: 'POSITION1',
@@ -111,7 +111,7 @@ describe('previewRestore', () => {
     ]);
   });
 
-  it('reports a change of thresholds', () => {
+  test('reports a change of thresholds', () => {
     const { accounts } = previewRestore(EMPTY_STORED_DATA, createBackup(fullData));
 
     expect(accounts[0].thresholdsChange).toEqual({
@@ -120,17 +120,17 @@ describe('previewRestore', () => {
     });
   });
 
-  it('reports a change of settings', () => {
+  test('reports a change of settings', () => {
     const { settingsChange } = previewRestore(EMPTY_STORED_DATA, createBackup(fullData));
 
     expect(settingsChange).toEqual({ before: DEFAULT_SETTINGS, after: fullData.settings });
   });
 
-  it('has changes on a new phone', () => {
+  test('has changes on a new phone', () => {
     expect(previewRestore(EMPTY_STORED_DATA, createBackup(fullData)).hasChanges).toBe(true);
   });
 
-  it('has no changes for a backup that was already restored', () => {
+  test('has no changes for a backup that was already restored', () => {
     const backup = createBackup(fullData);
 
     expect(previewRestore(applyRestore(EMPTY_STORED_DATA, backup), backup).hasChanges).toBe(false);

@@ -15,19 +15,19 @@ function calculatePlannedPercent(plannedOverrides, account = {}) {
 }
 
 describe('calculatePlannedMarginCallDistance', () => {
-  it('adds the exposure and margin of the planned position', () => {
+  test('adds the exposure and margin of the planned position', () => {
     expect(calculatePlannedPercent({})).toBe(5);
   });
 
-  it('deducts the spread', () => {
+  test('deducts the spread', () => {
     expect(calculatePlannedPercent({ openingPrice: 10100 })).toBe(4.5);
   });
 
-  it('nets the planned position against those in its market', () => {
+  test('nets the planned position against those in its market', () => {
     expect(calculatePlannedPercent({ marketKey: 'FT100', sign: -1 })).toBe(100);
   });
 
-  it('gives a distance for the first position of an account', () => {
+  test('gives a distance for the first position of an account', () => {
     expect(calculatePlannedPercent({}, { positions: [], marginUsed: 0 })).toBe(15);
   });
 });

@@ -15,7 +15,7 @@ const option = buildPosition({
 const reachable = (percent) => ({ kind: 'reachable', percent });
 
 describe('state', () => {
-  it.each([
+  test.each([
     [500.01, 'fine'],
     [500, 'marginCall'],
     [250.01, 'marginCall'],
@@ -25,28 +25,28 @@ describe('state', () => {
     expect(buildRisk({ equity }).state).toBe(expectedState);
   });
 
-  it('is on margin call exactly at a threshold that floating point cannot represent', () => {
+  test('is on margin call exactly at a threshold that floating point cannot represent', () => {
     const thresholds = { marginCallPercent: '115', closeOutPercent: '50' };
     const risk = buildRisk({ equity: 115, marginUsed: 100 }, thresholds);
     expect([risk.state, risk.distances.marginCall.kind]).toEqual(['marginCall', 'atThreshold']);
   });
 
-  it('has no equity-used figure when equity is not above 0', () => {
+  test('has no equity-used figure when equity is not above 0', () => {
     expect(buildRisk({ equity: 0 }).equityUsedPercent).toBeNull();
   });
 });
 
 describe('whole-account distance', () => {
-  it('is the excess equity as a share of the notional for one buy', () => {
+  test('is the excess equity as a share of the notional for one buy', () => {
     expect(buildRisk().distances).toEqual({ marginCall: reachable(15), closeOut: reachable(17.5) });
   });
 
-  it('follows edited thresholds', () => {
+  test('follows edited thresholds', () => {
     const { distances } = buildRisk({}, { marginCallPercent: '200', closeOutPercent: '80' });
     expect(distances).toEqual({ marginCall: reachable(10), closeOut: reachable(16) });
   });
 
-  it('moves each market in the direction that hurts', () => {
+  test('moves each market in the direction that hurts', () => {
     const quote = { bid: '9999', offer: '10000' };
     const sell = buildPosition({
       dealId: 'SELL',
@@ -59,14 +59,14 @@ describe('whole-account distance', () => {
     expect(risk.distances.marginCall).toEqual(reachable(10));
   });
 
-  it('is 0 for a threshold already passed, and measured for the next one', () => {
+  test('is 0 for a threshold already passed, and measured for the next one', () => {
     expect(buildRisk({ equity: 400 }).distances).toEqual({
       marginCall: { kind: 'atThreshold' },
       closeOut: reachable(1.5),
     });
   });
 
-  it('does not exist without positions', () => {
+  test('does not exist without positions', () => {
     const risk = buildRisk({ positions: [], marginUsed: 0 });
     expect(risk).toMatchObject({
       state: 'fine',
@@ -75,20 +75,20 @@ describe('whole-account distance', () => {
     });
   });
 
-  it('is unreachable when a fall to zero leaves enough equity', () => {
+  test('is unreachable when a fall to zero leaves enough equity', () => {
     expect(buildRisk({ equity: 10501 }).distances.marginCall).toEqual({ kind: 'unreachable' });
   });
 
-  it('is 100% when a fall to zero exactly reaches the threshold', () => {
+  test('is 100% when a fall to zero exactly reaches the threshold', () => {
     expect(buildRisk({ equity: 10500 }).distances.marginCall).toEqual(reachable(100));
   });
 
-  it('is unreachable beyond a rise of 1,000%', () => {
+  test('is unreachable beyond a rise of 1,000%', () => {
     const positions = [buildPosition({ direction: 'sell' })];
     expect(buildRisk({ positions, equity: 200000 }).distances.closeOut.kind).toBe('unreachable');
   });
 
-  it.each([
+  test.each([
     ['an option', { positions: [buildPosition(), option] }],
     ['an unreadable position', { unreadablePositionCount: 1 }],
   ])('is unknown when unreached while %s is left out', (_, snapshot) => {
@@ -107,67 +107,67 @@ describe('exits', () => {
     quote: { bid: '10000', offer: '10000' },
   });
 
-  it('ignores an ordinary stop', () => {
+  test('ignores an ordinary stop', () => {
     const positions = [buildPosition({ stopLevel: '9500' })];
     expect(buildRisk({ positions }).distances.marginCall).toEqual(reachable(15));
   });
 
-  it('cannot reach a threshold beyond a guaranteed stop', () => {
+  test('cannot reach a threshold beyond a guaranteed stop', () => {
     const positions = [buildPosition({ stopLevel: '9600', isStopGuaranteed: true })];
     expect(buildRisk({ positions }).distances.marginCall.kind).toBe('unreachable');
   });
 
-  it('treats a guaranteed stop with an unknown premium as ordinary', () => {
+  test('treats a guaranteed stop with an unknown premium as ordinary', () => {
     const positions = [buildPosition({ stopLevel: '9600', isStopGuaranteed: true })];
     expect(buildRisk({ positions, marketDetails: [] }).distances.marginCall).toEqual(reachable(15));
   });
 
-  it('ignores an exit that the price has already reached', () => {
+  test('ignores an exit that the price has already reached', () => {
     const positions = [buildPosition({ stopLevel: '10000', isStopGuaranteed: true })];
     expect(buildRisk({ positions }).distances.marginCall).toEqual(reachable(15));
   });
 
-  it('ends a hedge at its take-profit and releases its margin', () => {
+  test('ends a hedge at its take-profit and releases its margin', () => {
     const risk = buildRisk({ positions: [buildPosition(), sell], marginUsed: 1000 });
     expect(risk.distances.marginCall).toEqual(reachable(20));
   });
 
-  it('releases no margin while IG offsets the hedge', () => {
+  test('releases no margin while IG offsets the hedge', () => {
     const risk = buildRisk({ positions: [buildPosition(), sell], marginUsed: 500 });
     expect(risk.distances.marginCall).toEqual(reachable(20));
   });
 });
 
 describe('pending orders', () => {
-  it('shorten only the distance with orders', () => {
+  test('shorten only the distance with orders', () => {
     const risk = buildRisk({ orders: [buildOrder({ level: '9000' })], equity: 2350 });
     expect(risk.distances.marginCall).toEqual(reachable(18.5));
     expect(risk.shortestDistances.marginCall).toEqual(reachable(12));
   });
 
-  it('trigger a margin call at their level when their margin exceeds the excess', () => {
+  test('trigger a margin call at their level when their margin exceeds the excess', () => {
     const orders = [buildOrder({ level: '9900.99', size: '4' })];
     expect(buildRisk({ orders }).distancesWithOrders.marginCall).toEqual(reachable(1));
   });
 
-  it('add no margin when IG already holds it', () => {
+  test('add no margin when IG already holds it', () => {
     const risk = buildRisk({ orders: [buildOrder()], equity: 2350, marginUsed: 950 });
     expect(risk.distancesWithOrders.marginCall).toEqual(reachable(12));
   });
 
-  it('never lengthen the shortest distance', () => {
+  test('never lengthen the shortest distance', () => {
     const risk = buildRisk({ orders: [buildOrder({ direction: 'sell', level: '9900' })] });
     expect(risk.shortestDistances).toEqual(risk.distances);
   });
 
-  it('open without the closing side of their quote', () => {
+  test('open without the closing side of their quote', () => {
     const orders = [buildOrder({ quote: { bid: null, offer: '10000' } })];
     expect(buildRisk({ orders, equity: 2350 }).distancesWithOrders.marginCall).toEqual(
       reachable(12),
     );
   });
 
-  it('are left out without a quote', () => {
+  test('are left out without a quote', () => {
     const orders = [buildOrder({ quote: { bid: null, offer: null } })];
     expect(buildRisk({ orders }).leftOut.orders.deals).toEqual([
       { dealId: 'ORDER1', marketName: 'FTSE 100', reason: 'priceUnavailable' },
@@ -176,7 +176,7 @@ describe('pending orders', () => {
 });
 
 describe('incomplete data', () => {
-  it('counts options and unreadable rows as left out', () => {
+  test('counts options and unreadable rows as left out', () => {
     const risk = buildRisk({ positions: [option], unreadablePositionCount: 2 });
     expect(risk.leftOut.positions).toEqual({
       deals: [{ dealId: 'OPTION', marketName: 'FTSE call', reason: 'notLinear' }],
@@ -185,12 +185,12 @@ describe('incomplete data', () => {
     });
   });
 
-  it('leaves out a position without an exchange rate', () => {
+  test('leaves out a position without an exchange rate', () => {
     const risk = buildRisk({ positions: [buildPosition({ currency: 'JPY' })] });
     expect(risk.leftOut.positions.deals[0].reason).toBe('exchangeRateUnavailable');
   });
 
-  it.each([
+  test.each([
     ['live data', {}, false],
     ['no price', { positions: [buildPosition({ quote: { bid: null, offer: null } })] }, true],
     ['an unknown margin', { marketDetails: [] }, true],

@@ -33,18 +33,18 @@ const twoMarkets = {
 };
 
 describe('projected account', () => {
-  it('keeps its margin in a fall', () => {
+  test('keeps its margin in a fall', () => {
     expect(stressFtse(-10)).toMatchObject({
       unrounded: { equity: 1000, margin: 500 },
       marginLevelPercent: 200,
     });
   });
 
-  it('needs more margin in a rise', () => {
+  test('needs more margin in a rise', () => {
     expect(serializeMoney(stressFtse(10).margin)).toBe('550.00');
   });
 
-  it.each([
+  test.each([
     [-14.99, 'fine'],
     [-15, 'marginCall'],
     [-17.5, 'closeOut'],
@@ -52,15 +52,15 @@ describe('projected account', () => {
     expect(stressFtse(movePercent).state).toBe(expectedState);
   });
 
-  it('gives the deposit that restores the margin-call level', () => {
+  test('gives the deposit that restores the margin-call level', () => {
     expect(serializeMoney(stressFtse(-16).depositNeeded)).toBe('100.00');
   });
 
-  it('cannot fall below a price of zero', () => {
+  test('cannot fall below a price of zero', () => {
     expect(serializeMoney(stressFtse(-150).equity)).toBe('-8000.00');
   });
 
-  it('lists the other markets as unmoved', () => {
+  test('lists the other markets as unmoved', () => {
     expect(stressFtse(-10, twoMarkets).unmovedMarkets.map(({ key }) => key)).toEqual(['GC']);
   });
 });
@@ -73,39 +73,39 @@ describe('exits and orders', () => {
     equity: 1800,
   };
 
-  it('ignores an ordinary stop by default', () => {
+  test('ignores an ordinary stop by default', () => {
     expect(stressFtse(-20, withStop).fills).toEqual([]);
   });
 
-  it('fills a stop that holds exactly at its level', () => {
+  test('fills a stop that holds exactly at its level', () => {
     expect(stressFtse(-10, withStop, { shouldFillStops: true })).toMatchObject({
       fills: [{ dealId: 'POSITION1', marketName: 'FTSE 100', kind: 'stop', level: 9000 }],
       marginLevelPercent: null,
     });
   });
 
-  it('pays the premium of a guaranteed stop', () => {
+  test('pays the premium of a guaranteed stop', () => {
     expect(serializeMoney(stressFtse(-50, withGuaranteedStop).equity)).toBe('799.00');
   });
 
-  it('reports a margin call that an exit later ends', () => {
+  test('reports a margin call that an exit later ends', () => {
     const result = stressFtse(-50, withGuaranteedStop);
     expect([result.state, serializeMoney(result.depositNeeded)]).toEqual(['marginCall', '201.00']);
   });
 
-  it('opens an order at its level and adds its margin', () => {
+  test('opens an order at its level and adds its margin', () => {
     expect(stressFtse(-20, { orders: [buildOrder()] }).unrounded).toEqual({
       equity: -1000,
       margin: 950,
     });
   });
 
-  it('grows the margin of an order with a rise above its level', () => {
+  test('grows the margin of an order with a rise above its level', () => {
     const orders = [buildOrder({ level: '11000' })];
     expect(serializeMoney(stressFtse(21, { orders }).margin)).toBe('1210.00');
   });
 
-  it('opens no order when orders are switched off', () => {
+  test('opens no order when orders are switched off', () => {
     expect(stressFtse(-20, { orders: [buildOrder()] }, { shouldFillOrders: false }).fills).toEqual(
       [],
     );
@@ -113,28 +113,28 @@ describe('exits and orders', () => {
 });
 
 describe('positions at risk', () => {
-  it('are none above the margin-call level', () => {
+  test('are none above the margin-call level', () => {
     expect(stressFtse(-10).positionsAtRisk).toEqual([]);
   });
 
-  it('are all open positions on a margin call, largest loss first', () => {
+  test('are all open positions on a margin call, largest loss first', () => {
     expect(listDealIds(stressFtse(-10, twoMarkets).positionsAtRisk)).toEqual(['POSITION1', 'GOLD']);
   });
 
-  it('exclude a position that closed before the margin call', () => {
+  test('exclude a position that closed before the margin call', () => {
     const sell = buildPosition({ dealId: 'SELL', direction: 'sell', limitLevel: '9900' });
     const account = { positions: [buildPosition(), sell], marginUsed: 1000 };
     expect(listDealIds(stressFtse(-30, account).positionsAtRisk)).toEqual(['POSITION1']);
   });
 
-  it('include an option on a margin call, with an unknown loss', () => {
+  test('include an option on a margin call, with an unknown loss', () => {
     const instrument = buildInstrument({ epic: 'OP.D.FTSE.CALL', type: 'OPT_INDICES' });
     const positions = [buildPosition(), buildPosition({ dealId: 'OPTION', instrument })];
     const [, option] = stressFtse(-20, { positions }).positionsAtRisk;
     expect(serializeMoneyFigure(option.profitLossFromNow)).toBe('notLinear');
   });
 
-  it('include one whose loss from opening exceeds its cover, at any level', () => {
+  test('include one whose loss from opening exceeds its cover, at any level', () => {
     const account = { positions: [buildPosition({ level: '10200' })] };
     const [position] = stressFtse(-5, account, { covers: { POSITION1: 600 } }).positionsAtRisk;
     expect(position.isCoverExceeded).toBe(true);
@@ -142,33 +142,33 @@ describe('positions at risk', () => {
     expect(serializeMoneyFigure(position.profitLossFromOpening)).toBe('-700.00');
   });
 
-  it('exclude one whose loss equals its cover', () => {
+  test('exclude one whose loss equals its cover', () => {
     expect(stressFtse(-5, {}, { covers: { POSITION1: 500 } }).positionsAtRisk).toEqual([]);
   });
 });
 
 describe('controls', () => {
-  it('lists the market with the largest exposure first', () => {
+  test('lists the market with the largest exposure first', () => {
     const markets = listStressMarkets(buildStressInput(twoMarkets).model);
     expect(markets.map(({ key }) => key)).toEqual(['GC', 'FT100']);
   });
 
-  it('includes close-out in the default range', () => {
+  test('includes close-out in the default range', () => {
     const { defaultRange } = prepareFtseStress({ equity: 3050 });
     expect(defaultRange).toEqual({ minPercent: -35, maxPercent: 5, stepPercent: 0.5 });
   });
 
-  it('starts with a rise for a sell', () => {
+  test('starts with a rise for a sell', () => {
     const stress = prepareFtseStress({ positions: [buildPosition({ direction: 'sell' })] });
     expect(stress.defaultMovePercent).toBe(10);
   });
 
-  it('extends the range to a typed move', () => {
+  test('extends the range to a typed move', () => {
     const range = extendRange({ minPercent: -35, maxPercent: 5, stepPercent: 0.5 }, 42);
     expect(range).toEqual({ minPercent: -35, maxPercent: 45, stepPercent: 1 });
   });
 
-  it('converts between percent, points and price', () => {
+  test('converts between percent, points and price', () => {
     const market = { instrument: buildInstrument({ scalingFactor: '10000' }), price: 1.25 };
     expect(convertPercentToPoints(market, -10)).toBe(-1250);
     expect(convertPointsToPercent(market, -1250)).toBe(-10);
@@ -181,20 +181,20 @@ describe('calculateMarginCurve', () => {
   const stress = prepareFtseStress({ orders, equity: 2900 });
   const curve = calculateMarginCurve(stress, { minPercent: -15, maxPercent: 5, stepPercent: 1 });
 
-  it('has both sides of a jump', () => {
+  test('has both sides of a jump', () => {
     const points = curve.points.filter(({ movePercent }) => movePercent === -10);
     expect(points.map(({ marginLevelPercent }) => marginLevelPercent)).toEqual([200, 380]);
   });
 
-  it('spans the range', () => {
+  test('spans the range', () => {
     expect([curve.points[0].movePercent, curve.points.at(-1).movePercent]).toEqual([-15, 5]);
   });
 
-  it('labels the order that causes a jump', () => {
+  test('labels the order that causes a jump', () => {
     expect(curve.events).toMatchObject([{ movePercent: -10, fills: [{ kind: 'order' }] }]);
   });
 
-  it('ends at the level that the slider gives', () => {
+  test('ends at the level that the slider gives', () => {
     const { marginLevelPercent } = evaluateMarketStress(stress, 5);
     expect(curve.levelRange.maxPercent).toBe(marginLevelPercent);
   });

@@ -2,7 +2,7 @@ import { buildInstrument, buildMarketDetails, buildPosition } from '../../../tes
 import { buildMarket, buildRisk } from '../../../test/builders/risk';
 
 describe('position distance', () => {
-  it('gives the move of a buy in percent, points and price', () => {
+  test('gives the move of a buy in percent, points and price', () => {
     expect(buildRisk().positions[0].marginCall).toEqual({
       kind: 'reachable',
       percent: 15,
@@ -14,7 +14,7 @@ describe('position distance', () => {
   });
 
   // https://www.analystforum.com/t/margin-call-for-short-position/12606
-  it('reproduces the published margin-call price of a short position', () => {
+  test('reproduces the published margin-call price of a short position', () => {
     const quote = { bid: '50', offer: '50' };
     const risk = buildRisk({
       positions: [buildPosition({ direction: 'sell', level: '50', quote })],
@@ -29,7 +29,7 @@ describe('position distance', () => {
     expect(risk.positions[0].marginCall.triggerPrice).toBeCloseTo(53.8462, 4);
   });
 
-  it('scales points by the scaling factor', () => {
+  test('scales points by the scaling factor', () => {
     const instrument = buildInstrument({ scalingFactor: '10000' });
     const positions = [buildPosition({ instrument, level: '1', quote: { bid: '1', offer: '1' } })];
     expect(buildRisk({ positions }).positions[0].marginCall).toMatchObject({
@@ -38,7 +38,7 @@ describe('position distance', () => {
     });
   });
 
-  it.each([
+  test.each([
     ['an estimate beside an option on the same underlying', 'FT100', true],
     ['no estimate beside an option on another underlying', 'GC', false],
   ])('is %s', (_name, marketId, expected) => {
@@ -53,7 +53,7 @@ describe('position distance', () => {
     expect(risk.closestPosition.isEstimate).toBe(expected);
   });
 
-  it('is shared by contracts on one underlying', () => {
+  test('is shared by contracts on one underlying', () => {
     const dated = buildMarket('FT100', { epic: 'IX.D.FTSE.MONTH1.IP' });
     const risk = buildRisk({
       positions: [
@@ -66,7 +66,7 @@ describe('position distance', () => {
     expect(risk.positions.map(({ marginCall }) => marginCall.percent)).toEqual([5, 5]);
   });
 
-  it('is a rise for a full hedge, whose margin grows', () => {
+  test('is a rise for a full hedge, whose margin grows', () => {
     const quote = { bid: '10000', offer: '10000' };
     const positions = [
       buildPosition(),
@@ -78,7 +78,7 @@ describe('position distance', () => {
     });
   });
 
-  it('reports an ordinary stop as first only for a threshold beyond it', () => {
+  test('reports an ordinary stop as first only for a threshold beyond it', () => {
     const risk = buildRisk({ positions: [buildPosition({ stopLevel: '8400' })] });
     expect(risk.positions[0]).toMatchObject({
       marginCall: { isStopFirst: false },
@@ -86,7 +86,7 @@ describe('position distance', () => {
     });
   });
 
-  it('does not exist with no margin in use', () => {
+  test('does not exist with no margin in use', () => {
     expect(buildRisk({ marginUsed: 0 }).positions[0].closeOut).toEqual({ kind: 'noMargin' });
   });
 });
@@ -105,12 +105,12 @@ describe('position order', () => {
   );
   const risk = buildRisk({ positions, marketDetails, equity: 5000, marginUsed: 1650 });
 
-  it('is unknown, then nearest, then those beyond 100% by notional', () => {
+  test('is unknown, then nearest, then those beyond 100% by notional', () => {
     const dealIds = risk.positions.map(({ dealId }) => dealId);
     expect(dealIds).toEqual(['OPTION', 'NEAR', 'FAR', 'UNREACHABLE', 'SMALL_SELL']);
   });
 
-  it('takes the first known distance as the closest', () => {
+  test('takes the first known distance as the closest', () => {
     expect(risk.closestPosition.dealId).toBe('NEAR');
   });
 });

@@ -9,7 +9,7 @@ function listLevels(account, cover = null) {
 }
 
 describe('listPriceLevels', () => {
-  it('orders the levels of a buy by price, with their points from now', () => {
+  test('orders the levels of a buy by price, with their points from now', () => {
     const positions = [buildPosition({ stopLevel: '9400', limitLevel: '10800' })];
     const levels = listLevels({ positions }, createMoney(1000, 'GBP'));
     expect(levels.map(({ kind, points }) => [kind, points])).toEqual([
@@ -22,12 +22,12 @@ describe('listPriceLevels', () => {
     ]);
   });
 
-  it('puts the thresholds of a sell above the current price', () => {
+  test('puts the thresholds of a sell above the current price', () => {
     const levels = listLevels({ positions: [buildPosition({ direction: 'sell' })] });
     expect(levels.map(({ kind }) => kind)).toEqual(['now', 'marginCall', 'closeOut']);
   });
 
-  it('omits thresholds that are never reached', () => {
+  test('omits thresholds that are never reached', () => {
     expect(listLevels({ equity: 50000 }).map(({ kind }) => kind)).toEqual(['now']);
   });
 });

@@ -60,7 +60,7 @@ function hasNaN(value) {
 }
 
 describe('projection properties', () => {
-  it('first reaches the margin-call level at the reported move', () => {
+  test('first reaches the margin-call level at the reported move', () => {
     assertProperty(accountArbitrary, (account) => {
       const input = buildStressInput(account, { shouldFillOrders: false });
       for (const { dealId, marginCall } of buildRisk(account).positions) {
@@ -78,7 +78,7 @@ describe('projection properties', () => {
     });
   });
 
-  it.each(THRESHOLD_NAMES)('never puts the whole-account %s beyond that of a market', (name) => {
+  test.each(THRESHOLD_NAMES)('never puts the whole-account %s beyond that of a market', (name) => {
     assertProperty(accountArbitrary, (account) => {
       const { distances, positions } = buildRisk(account);
       const marketPercents = positions.map((position) => getDistancePercent(position[name]));
@@ -86,7 +86,7 @@ describe('projection properties', () => {
     });
   });
 
-  it.each(THRESHOLD_NAMES)('never shortens a %s distance when equity rises', (name) => {
+  test.each(THRESHOLD_NAMES)('never shortens a %s distance when equity rises', (name) => {
     const listPercents = ({ distances, distancesWithOrders, positions }) =>
       [
         distances,
@@ -102,7 +102,7 @@ describe('projection properties', () => {
     });
   });
 
-  it('yields no NaN', () => {
+  test('yields no NaN', () => {
     const movePercentArbitrary = fc.integer({ min: -100, max: 1000 });
     const scenarioArbitrary = fc.constantFrom(...BUILT_IN_SCENARIOS);
     assertProperty(

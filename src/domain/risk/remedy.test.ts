@@ -4,25 +4,25 @@ import { buildRisk } from '../../../test/builders/risk';
 const getClosingSize = (account) => buildRisk(account).remedy.closing?.size.toString() ?? null;
 
 describe('margin-call remedy', () => {
-  it('is absent above the margin-call level', () => {
+  test('is absent above the margin-call level', () => {
     expect(buildRisk().remedy).toBeNull();
   });
 
-  it('gives the deposit that restores the margin-call level', () => {
+  test('gives the deposit that restores the margin-call level', () => {
     expect(serializeMoney(buildRisk({ equity: 100 }).remedy.deposit)).toBe('400.00');
   });
 
-  it('rounds the deposit up', () => {
+  test('rounds the deposit up', () => {
     const thresholds = { marginCallPercent: '110', closeOutPercent: '50' };
     const { remedy } = buildRisk({ equity: 500, marginUsed: 500.01 }, thresholds);
     expect(serializeMoney(remedy.deposit)).toBe('50.02');
   });
 
-  it('needs one minor unit exactly at the level', () => {
+  test('needs one minor unit exactly at the level', () => {
     expect(serializeMoney(buildRisk({ equity: 500 }).remedy.deposit)).toBe('0.01');
   });
 
-  it.each([
+  test.each([
     [400, '0.2'],
     [399, '0.21'],
     [500, '0.01'],
@@ -30,7 +30,7 @@ describe('margin-call remedy', () => {
     expect(getClosingSize({ equity })).toBe(expectedSize);
   });
 
-  it('releases the highest tier first', () => {
+  test('releases the highest tier first', () => {
     const marginBands = [
       { maxSize: '0.5', marginPercent: '5', currency: 'GBP' },
       { maxSize: null, marginPercent: '20', currency: 'GBP' },
@@ -39,14 +39,14 @@ describe('margin-call remedy', () => {
     expect(getClosingSize({ marketDetails, equity: 1050, marginUsed: 1250 })).toBe('0.1');
   });
 
-  it('names the position with the largest margin', () => {
+  test('names the position with the largest margin', () => {
     const positions = [buildPosition(), buildPosition({ dealId: 'LARGE', size: '3' })];
     const { remedy } = buildRisk({ positions, equity: 1000, marginUsed: 2000 });
     expect(remedy.closing.dealId).toBe('LARGE');
   });
 
   const positions = [buildPosition(), buildPosition({ dealId: 'SELL', direction: 'sell' })];
-  it.each([
+  test.each([
     ['no single position is enough', { positions, equity: 300, marginUsed: 1000 }],
     ['IG offsets a hedge', { positions, equity: 400, marginUsed: 500 }],
     ['equity is negative', { equity: -1 }],

@@ -28,7 +28,7 @@ function getMovePercents(...parameters) {
 }
 
 describe('market classification', () => {
-  it.each([
+  test.each([
     ['FT100', 'FTSE 100', 'INDICES', 'index'],
     ['BANKS', 'UK Banks', 'SECTORS', 'index'],
     ['VIX', 'Volatility Index', 'INDICES', 'volatilityIndex'],
@@ -44,7 +44,7 @@ describe('market classification', () => {
     expect(findAssetClass({ details, instrument: details.instrument })).toBe(expectedClass);
   });
 
-  it.each([
+  test.each([
     ['name', { name: 'GBP/USD Mini', epic: 'EPIC' }],
     ['epic', { name: 'Cable', epic: 'CS.D.GBPUSD.TODAY.IP' }],
   ])('recognises a pair without market details by its %s', (_, fields) => {
@@ -57,7 +57,7 @@ describe('saved scenario', () => {
   const indexMove = { target: { kind: 'assetClass', assetClass: 'index' }, movePercent: '-10' };
   const indices = [buildMarket('FT100'), buildMarket('US500')];
 
-  it.each([
+  test.each([
     ['-3', { FT100: -3, US500: -10 }],
     ['0', { US500: -10 }],
   ])('overrides the asset class with a market move of %s%%', (movePercent, expectedMoves) => {
@@ -65,20 +65,20 @@ describe('saved scenario', () => {
     expect(getMovePercents(indices, { moves: [indexMove, marketMove] })).toEqual(expectedMoves);
   });
 
-  it('lists the markets that it leaves unmoved', () => {
+  test('lists the markets that it leaves unmoved', () => {
     const { unmovedMarkets } = stressMarkets([...indices, buildMarket('VIX')], {
       moves: [indexMove],
     });
     expect(unmovedMarkets.map(({ key }) => key)).toEqual(['VIX']);
   });
 
-  it('moves a pair with its base currency and inversely to its quote currency', () => {
+  test('moves a pair with its base currency and inversely to its quote currency', () => {
     const pairs = ['GBPUSD', 'EURGBP', 'USDJPY'].map(buildPair);
     const moves = [moveCurrency('GBP', '-20')];
     expect(getMovePercents(pairs, { moves })).toEqual({ GBPUSD: -20, EURGBP: 25 });
   });
 
-  it('combines the moves of both currencies of a pair', () => {
+  test('combines the moves of both currencies of a pair', () => {
     const moves = [moveCurrency('GBP', '-10'), moveCurrency('USD', '20')];
     expect(getMovePercents([buildPair('GBPUSD')], { moves })).toEqual({ GBPUSD: -25 });
   });
@@ -87,7 +87,7 @@ describe('saved scenario', () => {
 describe('every market 5% against you', () => {
   const scenario = getBuiltIn('every-market-against-5');
 
-  it.each([
+  test.each([
     ['buy', -5],
     ['sell', 5],
   ])('moves a %s by %d%%', (direction, expectedPercent) => {
@@ -96,7 +96,7 @@ describe('every market 5% against you', () => {
     });
   });
 
-  it('stops just before an exit that would release margin', () => {
+  test('stops just before an exit that would release margin', () => {
     const overrides = { stopLevel: '9700', isStopGuaranteed: true };
     const result = stressMarkets([buildMarket('GC')], scenario, overrides);
     expect(result.fills).toEqual([]);
@@ -105,31 +105,31 @@ describe('every market 5% against you', () => {
 });
 
 describe('historical scenario', () => {
-  it('recognises an index by its name when the market id is unfamiliar', () => {
+  test('recognises an index by its name when the market id is unfamiliar', () => {
     const markets = [buildMarket('OTHER', { name: 'Wall Street Cash ($10)' })];
     expect(getMovePercents(markets, getBuiltIn('1987-10-19'))).toEqual({ OTHER: -22.6 });
   });
 
-  it('leaves an index without a reported move unmoved', () => {
+  test('leaves an index without a reported move unmoved', () => {
     expect(getMovePercents([buildMarket('FT100')], getBuiltIn('2025-04-09'))).toEqual({});
   });
 
-  it('assumes that a share follows its home index', () => {
+  test('assumes that a share follows its home index', () => {
     const { movedMarkets } = stressMarkets([buildShare('AAPL-US', 'US')], getBuiltIn('2020-03-12'));
     expect(movedMarkets).toMatchObject([{ movePercent: -9.51, isAssumed: true }]);
   });
 
-  it('prefers the reported move of a share to its index', () => {
+  test('prefers the reported move of a share to its index', () => {
     const { movedMarkets } = stressMarkets([buildShare('LLOY-UK', 'GB')], getBuiltIn('2016-06-24'));
     expect(movedMarkets).toMatchObject([{ movePercent: -21, isAssumed: false }]);
   });
 
-  it('inverts a pair that was reported the other way round', () => {
+  test('inverts a pair that was reported the other way round', () => {
     const { EURGBP } = getMovePercents([buildPair('EURGBP')], getBuiltIn('2016-06-24'));
     expect(EURGBP).toBeCloseTo(6.383, 3);
   });
 
-  it('assumes the move of a franc pair that was not reported', () => {
+  test('assumes the move of a franc pair that was not reported', () => {
     const { movedMarkets } = stressMarkets([buildPair('CHFJPY')], getBuiltIn('2015-01-15'));
     expect(movedMarkets).toMatchObject([{ movePercent: 39.7, isAssumed: true }]);
   });

@@ -6,11 +6,11 @@ const validateDraft = (overrides) =>
   validateScenario({ id: 'draft', name: 'Draft', moves: [shareMove], ...overrides }, [saved]);
 
 describe('validateScenario', () => {
-  it('accepts a saved scenario under its own name', () => {
+  test('accepts a saved scenario under its own name', () => {
     expect(validateScenario(saved, [saved])).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['empty', '  '],
     ['tooLong', 'x'.repeat(61)],
     ['duplicate', ' crash '],
@@ -18,7 +18,7 @@ describe('validateScenario', () => {
     expect(validateDraft({ name })).toEqual([{ field: 'name', reason }]);
   });
 
-  it.each([
+  test.each([
     ['empty', 0],
     ['tooMany', 101],
   ])('refuses the moves as %s at a count of %d', (reason, moveCount) => {
@@ -27,7 +27,7 @@ describe('validateScenario', () => {
   });
 
   const usd = { kind: 'currency', currency: 'USD' };
-  it.each([
+  test.each([
     ['belowMinimum', { target: usd, movePercent: '-100.1' }],
     ['aboveMaximum', { target: usd, movePercent: '1000.1' }],
     ['currencyFallsToZero', { target: usd, movePercent: '-100' }],

@@ -2,11 +2,11 @@ import { IG_THRESHOLDS } from '../settings';
 import { validateThresholds } from './thresholds';
 
 describe('validateThresholds', () => {
-  it('accepts the defaults', () => {
+  test('accepts the defaults', () => {
     expect(validateThresholds(IG_THRESHOLDS)).toBeNull();
   });
 
-  it.each([
+  test.each([
     ['100', '0', 'closeOutPercent', 'notAboveZero'],
     ['-5', '50', 'marginCallPercent', 'notAboveZero'],
     ['1001', '50', 'marginCallPercent', 'aboveMaximum'],
