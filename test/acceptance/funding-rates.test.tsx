@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { generateFixture } from '../../dev/ig-stand-in/fixtures/generate-fixture';
 import { selectAccountData } from '../../src/state/app-state';
 import { typeInField } from '../harness/position-screen';
 import { press, renderConnectedApp } from '../harness/render-app';
@@ -8,6 +9,14 @@ async function renderFundingRates(fixture = 'worked-example') {
   await press(/funding rates? (is|are) missing/);
   await screen.findByText('Save rates');
   return environment;
+}
+
+async function scrollListTo(y) {
+  const size = { width: 400, height: 900 };
+  const nativeEvent = { contentOffset: { x: 0, y }, contentSize: size, layoutMeasurement: size };
+  await act(async () =>
+    fireEvent.scroll(screen.getByText(/^Enter each yearly rate/), { nativeEvent }),
+  );
 }
 
 const listSavedRates = (app) =>
@@ -44,4 +53,38 @@ test('saving the last missing rate returns to Home', async () => {
   await screen.findByText('1 rate saved');
   expect(await screen.findByText('Checks against IG')).toBeOnTheScreen();
   expect(screen.queryByText('No rates are missing')).toBeNull();
+});
+
+describe('a rate whose row has scrolled out of the list', () => {
+  const FIRST_LABEL = /^Commodity 13 · (Buy|Sell)$/;
+
+  async function typeRateAndScrollAway(text) {
+    const environment = await renderFundingRates(
+      generateFixture({ positionCount: 60, marketCount: 60 }),
+    );
+    await typeInField(FIRST_LABEL, text);
+    await scrollListTo(4000);
+    expect(screen.queryByLabelText(FIRST_LABEL)).toBeNull();
+    return environment;
+  }
+
+  test('is shown again when the row returns', async () => {
+    await typeRateAndScrollAway('6.9');
+    await scrollListTo(0);
+    expect(screen.getByLabelText(FIRST_LABEL)).toHaveDisplayValue('6.9');
+  });
+
+  test('is saved', async () => {
+    const { app } = await typeRateAndScrollAway('6.9');
+    await press('Save rates');
+    await screen.findByText('1 rate saved');
+    expect(listSavedRates(app)).toEqual(['6.9']);
+  });
+
+  test('is still validated', async () => {
+    await typeRateAndScrollAway('690');
+    await press('Save rates');
+    await scrollListTo(0);
+    expect(screen.getByText('Enter a yearly rate from −100% to 100%.')).toBeOnTheScreen();
+  });
 });

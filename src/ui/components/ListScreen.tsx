@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 
 import { ScreenFrame, type ScreenOptions } from './ScreenFrame';
 import { ScreenScrollView } from './ScreenScrollView';
@@ -15,6 +15,7 @@ interface ListScreenProps<Item> extends ScreenOptions, ListProps<Item> {
   /** Scrolls with the list, after its last item. */
   listFooter?: ReactElement;
   emptyState?: ReactElement;
+  listRef?: Ref<FlashListRef<Item>>;
 }
 
 export function ListScreen<Item>({
@@ -24,6 +25,7 @@ export function ListScreen<Item>({
   header,
   listFooter,
   emptyState,
+  listRef,
   ...listProps
 }: ListScreenProps<Item>) {
   return (
@@ -34,6 +36,7 @@ export function ListScreen<Item>({
       renderScrollView={({ contentStyle, refreshControl }) => (
         <FlashList
           {...listProps}
+          ref={listRef}
           ListHeaderComponent={header}
           ListFooterComponent={listFooter}
           ListEmptyComponent={emptyState}

@@ -1,11 +1,13 @@
-import { useForm, useWatch } from 'react-hook-form';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef } from 'react';
+import { useForm, useWatch, type FieldErrors } from 'react-hook-form';
+import type { FundingRate } from '../../../domain/costs/funding-rate';
 import type { RateGroup } from '../../../domain/costs/missing-rates';
-import { parseFundingRate } from '../../../format/holding-cost-text';
 import { formatCount } from '../../../format/text';
 import { selectCurrentMinute } from '../../../state/app-state';
 import { saveFundingRates } from '../../../state/funding-rates';
 import { spacing } from '../../../theme/layout';
-import { Screen } from '../../components/Screen';
+import { ListScreen } from '../../components/ListScreen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/ToastProvider';
@@ -16,27 +18,33 @@ import { DiscardConfirmation } from '../../shared/DiscardConfirmation';
 import { FiguresNotice } from '../../shared/FiguresNotice';
 import { FUNDING_RATE_HELP } from '../../shared/FundingRateField';
 import { SaveButton } from '../../shared/SaveButton';
-import { getFieldName, RateRow, type RateTexts } from './RateRow';
+import { RateRow } from './RateRow';
+import { getFieldName, getTypedText, resolveRatesForm, type RateTexts } from './rates-form';
 
 export function FundingRatesForm({ groups }: { groups: readonly RateGroup[] }) {
   const app = useApp();
   const showToast = useShowToast();
   const now = useAppState(selectCurrentMinute);
   const { save, isSaving } = useSave();
-  const { control, handleSubmit } = useForm<RateTexts>({ mode: 'onTouched' });
+  const listRef = useRef<FlashListRef<RateGroup>>(null);
+  const { control, handleSubmit } = useForm<RateTexts, unknown, FundingRate[]>({
+    mode: 'onTouched',
+    resolver: (texts) => resolveRatesForm(texts, groups, now),
+  });
   const hasText = useWatch({
     control,
-    compute: (texts) => groups.some((group) => Boolean(texts[getFieldName(group)]?.trim())),
+    compute: (texts) => groups.some((group) => getTypedText(texts, group) !== ''),
   });
   const guard = useDiscardGuard(hasText && !app.isExample);
+  const renderGroup = useCallback(
+    // The key stops the list from recycling a focused field for another market.
+    ({ item }: { item: RateGroup }) => (
+      <RateRow key={item.key} group={item} control={control} now={now} />
+    ),
+    [control, now],
+  );
 
-  function saveRates(texts: RateTexts) {
-    // Validation has passed, so only empty fields are left out.
-    const rates = groups
-      .map((group) =>
-        parseFundingRate(texts[getFieldName(group)] ?? '', group.valuations[0].position, now),
-      )
-      .flatMap((result) => (result.isValid ? result.value : []));
+  function saveRates(rates: FundingRate[]) {
     save(
       () => saveFundingRates(app, rates),
       () => {
@@ -46,31 +54,39 @@ export function FundingRatesForm({ groups }: { groups: readonly RateGroup[] }) {
     );
   }
 
+  function scrollToFirstError(errors: FieldErrors<RateTexts>) {
+    const index = groups.findIndex((group) => getFieldName(group) in errors);
+    void listRef.current?.scrollToIndex({ index });
+  }
+
   const saveButton = (
     <SaveButton
       label="Save rates"
       isBusy={isSaving}
       isDisabled={!hasText}
-      onPress={() => void handleSubmit(saveRates)()}
+      onPress={() => void handleSubmit(saveRates, scrollToFirstError)()}
     />
   );
   return (
-    <Screen
-      gap={spacing.lg}
+    <ListScreen
+      listRef={listRef}
+      data={groups}
+      keyExtractor={getFieldName}
+      renderItem={renderGroup}
+      header={
+        <Stack gap={spacing.lg}>
+          <FiguresNotice />
+          <Stack>
+            <Text>
+              Enter each yearly rate to see what it costs a day. Leave out any you don’t know.
+            </Text>
+            <Text variant="small" tone="muted">
+              {FUNDING_RATE_HELP}
+            </Text>
+          </Stack>
+        </Stack>
+      }
       footer={guard.isConfirming ? <DiscardConfirmation guard={guard} /> : saveButton}
-    >
-      <FiguresNotice />
-      <Stack>
-        <Text>
-          Enter each yearly rate to see what it costs a day. Leave out any you don’t know.
-        </Text>
-        <Text variant="small" tone="muted">
-          {FUNDING_RATE_HELP}
-        </Text>
-      </Stack>
-      {groups.map((group) => (
-        <RateRow key={group.key} group={group} control={control} now={now} />
-      ))}
-    </Screen>
+    />
   );
 }

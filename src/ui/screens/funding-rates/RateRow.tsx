@@ -1,49 +1,43 @@
 import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import type { FundingRate } from '../../../domain/costs/funding-rate';
 import type { RateGroup } from '../../../domain/costs/missing-rates';
 import type { Timestamp } from '../../../domain/time';
 import { formatDirection } from '../../../format/deals';
 import { parseFundingRate } from '../../../format/holding-cost-text';
 import { formatCount } from '../../../format/text';
+import { spacing } from '../../../theme/layout';
 import { FundingRateField } from '../../shared/FundingRateField';
-
-export type RateTexts = Record<string, string>;
-
-/** react-hook-form reads a "." in a field name as a nested path. */
-export function getFieldName({ key }: RateGroup): string {
-  return key.replace(/\./g, '/');
-}
+import { getFieldName, type RateTexts } from './rates-form';
 
 interface RateRowProps {
   group: RateGroup;
-  control: Control<RateTexts>;
+  control: Control<RateTexts, unknown, FundingRate[]>;
   now: Timestamp;
 }
 
 export function RateRow({ group, control, now }: RateRowProps) {
   const { valuations } = group;
   const [{ position }] = valuations;
-  const validate = (text: string) => {
-    const result = parseFundingRate(text, position, now);
-    return text.trim() === '' || result.isValid || result.message;
-  };
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { value, onChange, onBlur },
     fieldState,
-  } = useController({ name: getFieldName(group), control, defaultValue: '', rules: { validate } });
+  } = useController({ name: getFieldName(group), control, defaultValue: '' });
   const result = parseFundingRate(value, position, now);
   const labelParts = [position.instrument.name, formatDirection(position.direction)];
   if (valuations.length > 1) labelParts.push(formatCount(valuations.length, 'position'));
   return (
-    <FundingRateField
-      ref={ref}
-      label={labelParts.join(' · ')}
-      valuations={valuations}
-      rate={result.isValid ? result.value : null}
-      hint="Daily cost unknown"
-      value={value}
-      error={fieldState.error?.message}
-      onChangeText={onChange}
-      onBlur={onBlur}
-    />
+    <View style={{ paddingTop: spacing.lg }}>
+      <FundingRateField
+        label={labelParts.join(' · ')}
+        valuations={valuations}
+        rate={result.isValid ? result.value : null}
+        hint="Daily cost unknown"
+        value={value}
+        error={fieldState.error?.message}
+        onChangeText={onChange}
+        onBlur={onBlur}
+      />
+    </View>
   );
 }
