@@ -1,15 +1,11 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH, spacing } from '../../theme/layout';
-import { useColors } from '../../theme/use-colors';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListScreen } from './ListScreen';
 import { Row } from './Row';
-import { SectionHeader } from './SectionHeader';
+import { Sheet } from './Sheet';
 import { statusIcons } from './status-icons';
 import { TextField } from './TextField';
 
@@ -40,7 +36,6 @@ export function OptionSheet<Item extends Option>({
   onSelect,
   onClose,
 }: OptionSheetProps<Item>) {
-  const colors = useColors();
   const [query, setQuery] = useState('');
 
   const renderOption = ({ item }: { item: Item }) => (
@@ -57,47 +52,28 @@ export function OptionSheet<Item extends Option>({
   );
 
   return (
-    <Modal
-      aria-label={title}
-      animationType="slide"
-      presentationStyle="pageSheet"
-      allowSwipeDismissal
-      onRequestClose={onClose}
-    >
-      {/* A modal is a separate native window, with its own insets. */}
-      <SafeAreaProvider style={{ backgroundColor: colors.background }}>
-        <SafeAreaView edges={['top']}>
-          <View style={styles.header}>
-            <SectionHeader title={title} action={{ label: 'Cancel', onPress: onClose }} />
-            <TextField
-              label="Search"
-              isLabelHidden
-              returnKeyType="search"
-              value={query}
-              onChangeText={setQuery}
-            />
-          </View>
-        </SafeAreaView>
-        <ListScreen
-          data={filterOptions(options, query)}
-          keyExtractor={({ key }) => key}
-          renderItem={renderOption}
-          emptyState={
-            <EmptyState icon={SearchX} title="Nothing matches" message="Try part of the name." />
-          }
+    <Sheet
+      title={title}
+      closeLabel="Cancel"
+      onClose={onClose}
+      header={
+        <TextField
+          label="Search"
+          isLabelHidden
+          returnKeyType="search"
+          value={query}
+          onChangeText={setQuery}
         />
-      </SafeAreaProvider>
-    </Modal>
+      }
+    >
+      <ListScreen
+        data={filterOptions(options, query)}
+        keyExtractor={({ key }) => key}
+        renderItem={renderOption}
+        emptyState={
+          <EmptyState icon={SearchX} title="Nothing matches" message="Try part of the name." />
+        }
+      />
+    </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.screenEdge,
-    paddingVertical: spacing.sm,
-  },
-});

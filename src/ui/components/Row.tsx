@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/layout';
@@ -17,7 +17,15 @@ export interface RowProps extends RowTextProps {
   spokenDetail?: string;
 }
 
-export function Row({ onPress, leading, trailing, children, spokenDetail, ...text }: RowProps) {
+/** A row of text alone renders again only when that text changes. */
+export const Row = memo(function Row({
+  onPress,
+  leading,
+  trailing,
+  children,
+  spokenDetail,
+  ...text
+}: RowProps) {
   const { label, detail, value, valueDetail } = text;
   return (
     <RowFrame
@@ -32,7 +40,7 @@ export function Row({ onPress, leading, trailing, children, spokenDetail, ...tex
       {children}
     </RowFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -7,7 +7,7 @@ import { formatDeal } from '../../../format/deals';
 import { formatCount } from '../../../format/text';
 import { SectionHeader } from '../../components/SectionHeader';
 import { AtRiskRow, describePosition } from './AtRiskRow';
-import { PagedRows } from './PagedRows';
+import { CappedRows } from './CappedRows';
 
 function formatTitle(atRiskCount: number, positionCount: number): string {
   const positions = formatCount(positionCount, 'position');
@@ -43,14 +43,12 @@ export function AtRiskSection({ model, result }: { model: ProjectionModel; resul
         title={formatTitle(result.positionsAtRisk.length, positionCount)}
         subtitle={formatSubtitle(result)}
       />
-      <PagedRows
+      <CappedRows
         items={result.positionsAtRisk}
-        itemsName="positions at risk"
+        title="Positions at risk"
+        getKey={({ dealId }) => dealId}
         renderItem={(position) => (
-          <AtRiskRow
-            key={position.dealId}
-            {...describePosition(position, formatDealById(position.dealId))}
-          />
+          <AtRiskRow {...describePosition(position, formatDealById(position.dealId))} />
         )}
       />
     </View>

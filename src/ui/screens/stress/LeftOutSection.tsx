@@ -5,7 +5,7 @@ import { formatUnknownReason } from '../../../format/sources';
 import { formatCount } from '../../../format/text';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
-import { PagedRows } from './PagedRows';
+import { CappedRows } from './CappedRows';
 
 function listRows({ deals, unreadableCount }: LeftOutDeals, noun: 'Position' | 'Order') {
   const rows = deals.map(({ dealId, marketName, reason }) => ({
@@ -29,10 +29,11 @@ export const LeftOutSection = memo(function LeftOutSection({
         title="Left out"
         subtitle="The test can’t count what these would gain or lose."
       />
-      <PagedRows
+      <CappedRows
         items={rows}
-        itemsName="left out"
-        renderItem={({ id, ...text }) => <Row key={id} {...text} />}
+        title="Left out"
+        getKey={({ id }) => id}
+        renderItem={({ label, detail }) => <Row label={label} detail={detail} />}
       />
     </View>
   );

@@ -7,7 +7,7 @@ import { formatNameList } from '../../../format/text';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
-import { PagedRows } from './PagedRows';
+import { CappedRows } from './CappedRows';
 
 const MAX_UNMOVED_NAME_COUNT = 8;
 
@@ -30,12 +30,12 @@ export const MarketMovesSection = memo(function MarketMovesSection({
     return (
       <View>
         <SectionHeader title="How your markets move" />
-        <PagedRows
+        <CappedRows
           items={[...movedMarkets, ...unmovedRows]}
-          itemsName="markets"
+          title="How your markets move"
+          getKey={({ market }) => market.key}
           renderItem={({ market, movePercent, isAssumed }) => (
             <Row
-              key={market.key}
               label={market.instrument.name}
               value={movePercent === 0 ? 'Unmoved' : formatSignedPercent(movePercent)}
               valueTone={movePercent === 0 ? 'muted' : 'text'}
