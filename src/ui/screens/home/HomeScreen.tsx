@@ -2,9 +2,9 @@ import type { AccountSummary } from '../../../domain/account-summary';
 import { spacing } from '../../../theme/layout';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
-import { useAppState } from '../../hooks/use-app';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { NoFigures } from '../../shared/NoFigures';
+import { useTabState } from '../../shared/use-tab-state';
 import { ProblemBanner } from '../../shared/ProblemBanner';
 import { ChecksSection } from './ChecksSection';
 import { ClosestPositions } from './ClosestPositions';
@@ -40,7 +40,7 @@ function HomeFigures({ summary }: { summary: AccountSummary }) {
 }
 
 export function HomeScreen() {
-  const summary = useAppState((state) => state.summary);
+  const summary = useTabState((state) => state.summary);
   const onRefresh = usePullToRefresh();
   return (
     <Screen kind="tab" gap={spacing.lg} onRefresh={onRefresh}>

@@ -10,13 +10,14 @@ import type { TabParams } from '../../navigation/routes';
 import { ExplainButton } from '../../shared/ExplainButton';
 import { FiguresNotice } from '../../shared/FiguresNotice';
 import { NoFigures } from '../../shared/NoFigures';
+import { useTabState } from '../../shared/use-tab-state';
 import { ChooseMarketCard } from './ChooseMarketCard';
 import { PlanEditor } from './PlanEditor';
 import { SavedPlans } from './SavedPlans';
 
 export function PlanScreen({ route: { params } }: BottomTabScreenProps<TabParams, 'Plan'>) {
   const accountKey = useAppState(selectAccountKey);
-  const summary = useAppState((state) => state.summary);
+  const summary = useTabState((state) => state.summary);
   const refresh = usePullToRefresh();
   const choice = params?.accountKey === accountKey ? params.market : null;
   return (

@@ -6,6 +6,7 @@ import type { Timestamp } from '../../../domain/time';
 import { selectAccountData } from '../../../state/app-state';
 import { fetchMarket, selectAreRequestsBlocked } from '../../../state/markets';
 import { useApp, useAppState } from '../../hooks/use-app';
+import { useTabState } from '../../shared/use-tab-state';
 
 type MarketRequest =
   { status: 'loading' | 'blocked' | 'succeeded' } | { status: 'failed'; problem: Problem };
@@ -22,7 +23,7 @@ export interface MarketSource {
 /** Requests a market once, unless the last sync has it. Remount the caller when `epic` changes. */
 export function useQuotedMarket(epic: string): MarketSource {
   const app = useApp();
-  const snapshot = useAppState((state) => selectAccountData(state).snapshot);
+  const snapshot = useTabState((state) => selectAccountData(state).snapshot);
   const isBlocked = useAppState(selectAreRequestsBlocked);
   const syncedMarket = useMemo(
     () => snapshot && findSyncedMarket(snapshot, epic),

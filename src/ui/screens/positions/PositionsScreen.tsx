@@ -10,6 +10,7 @@ import { useAppState } from '../../hooks/use-app';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { ExplainButton } from '../../shared/ExplainButton';
 import { NoFigures } from '../../shared/NoFigures';
+import { useTabState } from '../../shared/use-tab-state';
 import { PositionRow } from '../../shared/PositionRow';
 import { NoPositions } from './NoPositions';
 import { PositionsHeader } from './PositionsHeader';
@@ -52,7 +53,7 @@ function PositionList({ summary }: { summary: AccountSummary }) {
 }
 
 export function PositionsScreen() {
-  const summary = useAppState((state) => state.summary);
+  const summary = useTabState((state) => state.summary);
   const accountKey = useAppState(selectAccountKey);
   const onRefresh = usePullToRefresh();
   if (summary && summary.positions.length > 0) {
