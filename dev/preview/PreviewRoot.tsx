@@ -2,6 +2,7 @@ import { App } from '../../src/App';
 import { STAND_IN_PORT } from '../stand-in-address';
 import { DesktopFrame } from './DesktopFrame';
 import { createPreviewServices } from './preview-services';
+import './covered-screens.css';
 
 const MAX_PHONE_WIDTH = 600;
 
