@@ -43,6 +43,7 @@ module.exports = {
       '**/*.test.tsx',
       '**/src/device/**/*.test.ts',
       ANDROID_WIDGET_TEST_GLOB,
+      '!**/test/performance/*',
     ]),
   ],
 };
