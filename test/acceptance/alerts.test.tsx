@@ -110,4 +110,13 @@ describe('a tap', () => {
     await tapNextAlert(environment);
     expect(screen.UNSAFE_getByType(PositionScreen).props.route.params.dealId).toBe('POSITION1');
   });
+
+  test('on an alert for another position keeps the text typed in an open one', async () => {
+    const { device } = await openAlerts('worked-example');
+    const tapAlert = (dealId) => act(async () => device.tapAlert({ screen: 'position', dealId }));
+    await tapAlert('POSITION1');
+    fireEvent.changeText(screen.getByLabelText('Amount'), '1234');
+    await tapAlert('POSITION2');
+    expect(screen.getByDisplayValue('1234', { includeHiddenElements: true })).toBeTruthy();
+  });
 });

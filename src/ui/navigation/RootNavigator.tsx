@@ -1,4 +1,8 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  StackActions,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ExampleExit } from '../app/example-context';
 import { useApp } from '../hooks/use-app';
@@ -30,8 +34,12 @@ export function RootNavigator({ entry }: { entry: NavigatorEntry }) {
   useEffect(() => {
     if (!isReady) return undefined;
     return services.notifier.subscribeToAlertTaps((target) => {
-      if (target.screen === 'position') navigation.navigate('Position', { dealId: target.dealId });
-      else navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+      if (target.screen === 'position') {
+        // `navigate` would reuse an open Position screen and discard its typed text.
+        navigation.dispatch(StackActions.push('Position', { dealId: target.dealId }));
+      } else {
+        navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+      }
     });
   }, [isReady, navigation, services]);
 
