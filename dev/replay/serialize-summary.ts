@@ -14,7 +14,7 @@ import {
   type Distance,
   type PositionDistance,
 } from '../../src/domain/risk/distance';
-import { DEFAULT_STRESS_OPTIONS, stressAllMarkets } from '../../src/domain/risk/stress-test';
+import { DEFAULT_STRESS_OPTIONS, stressAllMarkets } from '../../src/domain/stress/stress-test';
 import type { OrderValuation } from '../../src/domain/valuation/order-valuation';
 
 export function serializeMoney(money: Money): string {

@@ -5,7 +5,7 @@ import type { Position, TypedPrice, WorkingOrder } from './deal';
 import type { MarketDetails } from './market';
 import type { Notice } from './notice';
 import type { Plan } from './plan/plan';
-import type { SavedScenario } from './risk/scenario';
+import type { SavedScenario } from './stress/scenario';
 import { DEFAULT_SETTINGS, IG_THRESHOLDS, type Settings, type Thresholds } from './settings';
 import type { Timestamp } from './time';
 import type { Transaction } from './transaction';

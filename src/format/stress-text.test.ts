@@ -1,6 +1,6 @@
 import { buildInstrument, buildOrder, buildPosition } from '../../test/builders/domain';
 import { buildStressInput } from '../../test/builders/risk';
-import { stressAllMarkets } from '../domain/risk/stress-test';
+import { stressAllMarkets } from '../domain/stress/stress-test';
 import { formatStressCaveat } from './stress-text';
 
 const orders = [buildOrder({ quote: { bid: null, offer: null } })];

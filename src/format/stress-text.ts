@@ -1,8 +1,8 @@
 import type { Fill } from '../domain/risk/deal-projection';
 import { MAX_MOVE_PERCENT, type MoveError } from '../domain/risk/move';
 import type { LeftOutDeals } from '../domain/risk/projection-model';
-import type { AssetClass, MoveTarget } from '../domain/risk/scenario';
-import type { StressResult } from '../domain/risk/stress-test';
+import type { AssetClass, MoveTarget } from '../domain/stress/scenario';
+import type { StressResult } from '../domain/stress/stress-test';
 import type { MarginState } from '../domain/risk/thresholds';
 import { formatNumber } from './digits';
 import { ESTIMATE_NOTE, markEstimate } from './estimate';

@@ -1,5 +1,5 @@
 import { upsertBy } from '../domain/collections';
-import type { SavedScenario } from '../domain/risk/scenario';
+import type { SavedScenario } from '../domain/stress/scenario';
 import { commitData, type AppStore } from './app-store';
 
 export function saveScenario(app: AppStore, scenario: SavedScenario): Promise<void> {

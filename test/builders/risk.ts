@@ -1,6 +1,6 @@
 import { createMoney } from '../../src/domain/money';
 import { calculateAccountRisk } from '../../src/domain/risk/account-risk';
-import { DEFAULT_STRESS_OPTIONS } from '../../src/domain/risk/stress-test';
+import { DEFAULT_STRESS_OPTIONS } from '../../src/domain/stress/stress-test';
 import { IG_THRESHOLDS } from '../../src/domain/settings';
 import { buildFunds, buildInstrument, buildMarketDetails, buildValuation } from './domain';
 

@@ -7,7 +7,7 @@ import type { TypedPrice } from '../deal';
 import { Decimal } from '../decimal';
 import { isSupportedCurrency } from '../money';
 import type { Plan } from '../plan/plan';
-import { ASSET_CLASSES, type MoveTarget, type SavedScenario } from '../risk/scenario';
+import { ASSET_CLASSES, type MoveTarget, type SavedScenario } from '../stress/scenario';
 import { validateThresholds } from '../risk/thresholds';
 import { isValidNearCloseOutPercent, type Settings, type Thresholds } from '../settings';
 

@@ -4,7 +4,7 @@ import { getFundingRateKey, type FundingRate } from '../costs/funding-rate';
 import type { Cover } from '../cover/cover';
 import type { TypedPrice } from '../deal';
 import type { Plan } from '../plan/plan';
-import type { SavedScenario } from '../risk/scenario';
+import type { SavedScenario } from '../stress/scenario';
 import { DEFAULT_SETTINGS, IG_THRESHOLDS } from '../settings';
 import { getAccountData, type AccountData, type StoredData, type UserData } from '../stored-data';
 import type { Backup } from './backup-schema';

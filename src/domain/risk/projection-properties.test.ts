@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { buildOrder, buildPosition } from '../../../test/builders/domain';
 import { buildMarket, buildRisk, buildStressInput } from '../../../test/builders/risk';
-import { BUILT_IN_SCENARIOS } from './built-in-scenarios';
+import { BUILT_IN_SCENARIOS } from '../stress/built-in-scenarios';
 import { getDistancePercent } from './distance';
-import { calculateMarginCurve } from './margin-curve';
-import { evaluateMarketStress, prepareMarketStress } from './market-stress';
-import { stressScenario } from './scenario-stress';
+import { calculateMarginCurve } from '../stress/margin-curve';
+import { evaluateMarketStress, prepareMarketStress } from '../stress/market-stress';
+import { stressScenario } from '../stress/scenario-stress';
 
 const RUN_OPTIONS = { seed: 20270111, numRuns: 100 };
 const THRESHOLD_NAMES = ['marginCall', 'closeOut'];

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { SavedScenario } from '../../domain/risk/scenario';
+import type { SavedScenario } from '../../domain/stress/scenario';
 import type { AccountKey } from '../../domain/account';
 import type { MarketChoice } from '../../domain/plan/market-options';
 import type { GlossaryTopic } from '../screens/glossary/glossary-topics';

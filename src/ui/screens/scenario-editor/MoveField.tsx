@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { validateMovePercent } from '../../../domain/risk/move';
-import type { MoveTarget } from '../../../domain/risk/scenario';
+import type { MoveTarget } from '../../../domain/stress/scenario';
 import { formatMoveError, formatMoveTarget } from '../../../format/stress-text';
 import { spacing } from '../../../theme/layout';
 import { IconButton } from '../../components/IconButton';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import type { SavedScenario } from '../../../domain/risk/scenario';
+import type { SavedScenario } from '../../../domain/stress/scenario';
 import { formatMoveEntry } from '../../../format/stress-text';
 import { deleteScenario, saveScenario } from '../../../state/scenarios';
 import { spacing } from '../../../theme/layout';

@@ -2,9 +2,9 @@ import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import type { AccountSummary } from '../../../domain/account-summary';
-import { stressScenario } from '../../../domain/risk/scenario-stress';
-import { createStressInput } from '../../../domain/risk/stress-input';
-import { DEFAULT_STRESS_OPTIONS } from '../../../domain/risk/stress-test';
+import { stressScenario } from '../../../domain/stress/scenario-stress';
+import { createStressInput } from '../../../domain/stress/stress-input';
+import { DEFAULT_STRESS_OPTIONS } from '../../../domain/stress/stress-test';
 import {
   formatProjectedLevel,
   formatStressCaveat,

@@ -1,7 +1,7 @@
-import { listStressMarkets } from '../../../domain/risk/market-stress';
-import type { MoveTarget } from '../../../domain/risk/scenario';
-import { listMoveTargets } from '../../../domain/risk/scenario-targets';
-import { getTargetKey } from '../../../domain/risk/scenario-validation';
+import { listStressMarkets } from '../../../domain/stress/market-stress';
+import type { MoveTarget } from '../../../domain/stress/scenario';
+import { listMoveTargets } from '../../../domain/stress/scenario-targets';
+import { getTargetKey } from '../../../domain/stress/scenario-validation';
 import { formatMoveTarget } from '../../../format/stress-text';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useAppState } from '../../hooks/use-app';

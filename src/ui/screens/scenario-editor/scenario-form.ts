@@ -1,11 +1,11 @@
 import type { Control, FieldError, FieldErrors, ResolverResult } from 'react-hook-form';
-import type { MoveTarget, SavedScenario, ScenarioMove } from '../../../domain/risk/scenario';
+import type { MoveTarget, SavedScenario, ScenarioMove } from '../../../domain/stress/scenario';
 import {
   MAX_SCENARIO_MOVE_COUNT,
   MAX_SCENARIO_NAME_LENGTH,
   validateScenario,
   type ScenarioError,
-} from '../../../domain/risk/scenario-validation';
+} from '../../../domain/stress/scenario-validation';
 import { formatMoveError } from '../../../format/stress-text';
 import { parseTypedNumber } from '../../../format/typed-number';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { getMinorUnits, negateMoney, type Money } from '../../../domain/money';
-import type { StressedPosition } from '../../../domain/risk/stressed-position';
+import type { StressedPosition } from '../../../domain/stress/stressed-position';
 import { formatMoney, formatSignedMoney } from '../../../format/money';
 import { formatUnknownReason } from '../../../format/sources';
 import { formatFillKind } from '../../../format/stress-text';

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { indexBy } from '../../../domain/collections';
 import type { ProjectionModel } from '../../../domain/risk/projection-model';
-import type { StressResult } from '../../../domain/risk/stress-test';
+import type { StressResult } from '../../../domain/stress/stress-test';
 import { formatDeal } from '../../../format/deals';
 import { formatCount } from '../../../format/text';
 import { SectionHeader } from '../../components/SectionHeader';

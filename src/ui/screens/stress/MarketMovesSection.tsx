@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { ProjectedMarket } from '../../../domain/risk/projection-model';
-import type { MovedMarket } from '../../../domain/risk/scenario-stress';
+import type { MovedMarket } from '../../../domain/stress/scenario-stress';
 import { formatSignedPercent } from '../../../format/ratios';
 import { formatNameList } from '../../../format/text';
 import { Row } from '../../components/Row';

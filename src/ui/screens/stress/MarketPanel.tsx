@@ -1,10 +1,10 @@
 import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import type { ProjectionOptions } from '../../../domain/risk/deal-projection';
-import { evaluateMarketStress, prepareMarketStress } from '../../../domain/risk/market-stress';
-import { extendRange } from '../../../domain/risk/move-range';
+import { evaluateMarketStress, prepareMarketStress } from '../../../domain/stress/market-stress';
+import { extendRange } from '../../../domain/stress/move-range';
 import type { ProjectedMarket } from '../../../domain/risk/projection-model';
-import type { StressInput } from '../../../domain/risk/stress-test';
+import type { StressInput } from '../../../domain/stress/stress-test';
 import { formatSignedPercent } from '../../../format/ratios';
 import {
   formatMovePhrase,

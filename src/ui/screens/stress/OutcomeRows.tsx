@@ -1,5 +1,5 @@
 import type { Money } from '../../../domain/money';
-import type { StressResult } from '../../../domain/risk/stress-test';
+import type { StressResult } from '../../../domain/stress/stress-test';
 import { formatMoney } from '../../../format/money';
 import { formatProjectedLevel } from '../../../format/stress-text';
 import { ChangeRow } from '../../components/ChangeRow';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { ProjectionOptions } from '../../../domain/risk/deal-projection';
-import type { MovedMarket } from '../../../domain/risk/scenario-stress';
-import type { StressInput, StressResult } from '../../../domain/risk/stress-test';
+import type { MovedMarket } from '../../../domain/stress/scenario-stress';
+import type { StressInput, StressResult } from '../../../domain/stress/stress-test';
 import { AtRiskSection } from './AtRiskSection';
 import { FillsSection } from './FillsSection';
 import { LeftOutSection } from './LeftOutSection';

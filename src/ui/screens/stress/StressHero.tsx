@@ -1,4 +1,4 @@
-import type { StressResult } from '../../../domain/risk/stress-test';
+import type { StressResult } from '../../../domain/stress/stress-test';
 import {
   formatProjectedLevel,
   formatStressCaveat,

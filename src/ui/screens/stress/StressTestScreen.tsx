@@ -1,8 +1,8 @@
 import { useMemo, useRef, useState } from 'react';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import type { AccountSummary } from '../../../domain/account-summary';
-import { createStressInput } from '../../../domain/risk/stress-input';
-import { DEFAULT_STRESS_OPTIONS } from '../../../domain/risk/stress-test';
+import { createStressInput } from '../../../domain/stress/stress-input';
+import { DEFAULT_STRESS_OPTIONS } from '../../../domain/stress/stress-test';
 import { selectAccountKey } from '../../../state/app-state';
 import { spacing } from '../../../theme/layout';
 import { Screen } from '../../components/Screen';

@@ -1,8 +1,11 @@
-import { BUILT_IN_SCENARIOS, type BuiltInScenario } from '../../../domain/risk/built-in-scenarios';
-import type { SavedScenario } from '../../../domain/risk/scenario';
-import { stressScenario, type ScenarioResult } from '../../../domain/risk/scenario-stress';
-import { copyBuiltInMoves } from '../../../domain/risk/scenario-targets';
-import type { StressInput } from '../../../domain/risk/stress-test';
+import {
+  BUILT_IN_SCENARIOS,
+  type BuiltInScenario,
+} from '../../../domain/stress/built-in-scenarios';
+import type { SavedScenario } from '../../../domain/stress/scenario';
+import { stressScenario, type ScenarioResult } from '../../../domain/stress/scenario-stress';
+import { copyBuiltInMoves } from '../../../domain/stress/scenario-targets';
+import type { StressInput } from '../../../domain/stress/stress-test';
 import { formatPercent, formatSignedPercent } from '../../../format/ratios';
 import { formatMoveTarget } from '../../../format/stress-text';
 import { formatCount } from '../../../format/text';

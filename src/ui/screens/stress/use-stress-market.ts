@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { listStressMarkets } from '../../../domain/risk/market-stress';
+import { listStressMarkets } from '../../../domain/stress/market-stress';
 import type { ProjectionModel } from '../../../domain/risk/projection-model';
 
 /** Starts at the market of `dealId`, else at the largest. `market` is undefined without markets. */

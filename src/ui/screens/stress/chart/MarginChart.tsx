@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { calculateMarginCurve } from '../../../../domain/risk/margin-curve';
-import type { MarketStress } from '../../../../domain/risk/market-stress';
-import type { MoveRange } from '../../../../domain/risk/move-range';
+import { calculateMarginCurve } from '../../../../domain/stress/margin-curve';
+import type { MarketStress } from '../../../../domain/stress/market-stress';
+import type { MoveRange } from '../../../../domain/stress/move-range';
 import { spacing } from '../../../../theme/layout';
 import { calculateChartLayout, CHART_HEIGHT, type ChartData } from './chart-layout';
 import { formatChartSummary } from './chart-summary';

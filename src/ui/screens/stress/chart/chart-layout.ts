@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 import { line } from 'd3-shape';
-import type { CurveEvent, CurvePoint, MarginCurve } from '../../../../domain/risk/margin-curve';
-import type { MoveRange } from '../../../../domain/risk/move-range';
+import type { CurveEvent, CurvePoint, MarginCurve } from '../../../../domain/stress/margin-curve';
+import type { MoveRange } from '../../../../domain/stress/move-range';
 import type { Thresholds } from '../../../../domain/settings';
 import { formatThresholdName } from '../../../../format/distance-text';
 import { formatMarginLevel, formatSignedPercent } from '../../../../format/ratios';

@@ -1,4 +1,4 @@
-import type { CurvePoint } from '../../../../domain/risk/margin-curve';
+import type { CurvePoint } from '../../../../domain/stress/margin-curve';
 import { formatMarginLevel, formatPercent, formatSignedPercent } from '../../../../format/ratios';
 import { formatCurveEvent, type ChartData } from './chart-layout';
 

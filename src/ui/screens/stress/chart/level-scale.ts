@@ -1,5 +1,5 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import type { CurvePoint, MarginCurve } from '../../../../domain/risk/margin-curve';
+import type { CurvePoint, MarginCurve } from '../../../../domain/stress/margin-curve';
 import type { Thresholds } from '../../../../domain/settings';
 
 /** Fits one label. */

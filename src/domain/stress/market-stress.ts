@@ -1,7 +1,7 @@
-import { solveMarketMove } from './distance-solver';
-import { convertPercentToMove } from './move';
+import { solveMarketMove } from '../risk/distance-solver';
+import { convertPercentToMove } from '../risk/move';
 import { createDefaultRange, type MoveRange } from './move-range';
-import type { ProjectedMarket, ProjectionModel } from './projection-model';
+import type { ProjectedMarket, ProjectionModel } from '../risk/projection-model';
 import {
   evaluateStress,
   prepareStress,
@@ -9,8 +9,8 @@ import {
   type StressInput,
   type StressResult,
 } from './stress-test';
-import { mapThresholds } from './thresholds';
-import { projectMarket, type MarketPaths } from './worst-move';
+import { mapThresholds } from '../risk/thresholds';
+import { projectMarket, type MarketPaths } from '../risk/worst-move';
 
 const DEFAULT_MOVE_PERCENT = 10;
 

@@ -1,8 +1,8 @@
-import type { Fill } from './deal-projection';
+import type { Fill } from '../risk/deal-projection';
 import type { MarketStress } from './market-stress';
 import type { MoveRange } from './move-range';
-import { removeFloatError } from './precision';
-import { calculateMarginLevelPercent, evaluateSegment, type PathSegment } from './projection';
+import { removeFloatError } from '../risk/precision';
+import { calculateMarginLevelPercent, evaluateSegment, type PathSegment } from '../risk/projection';
 import { isProgressReached, type StressPath } from './stress-path';
 
 /** The level is not a straight line while margin grows, so such a segment is sampled. */

@@ -1,4 +1,4 @@
-import { MAX_MOVE_PERCENT, MIN_MOVE_PERCENT } from './move';
+import { MAX_MOVE_PERCENT, MIN_MOVE_PERCENT } from '../risk/move';
 
 const RANGE_UNIT_PERCENT = 5;
 const MIN_ADVERSE_RANGE_PERCENT = 20;

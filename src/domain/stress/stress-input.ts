@@ -1,5 +1,5 @@
 import type { AccountSummary } from '../account-summary';
-import type { ProjectionOptions } from './deal-projection';
+import type { ProjectionOptions } from '../risk/deal-projection';
 import type { StressInput } from './stress-test';
 
 export function createStressInput(

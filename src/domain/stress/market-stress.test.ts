@@ -10,7 +10,7 @@ import { buildMarket, buildStressInput } from '../../../test/builders/risk';
 import { calculateMarginCurve } from './margin-curve';
 import { evaluateMarketStress, listStressMarkets, prepareMarketStress } from './market-stress';
 import { extendRange } from './move-range';
-import { calculateMovedPrice, convertPercentToPoints, convertPointsToPercent } from './move';
+import { calculateMovedPrice, convertPercentToPoints, convertPointsToPercent } from '../risk/move';
 
 function prepareFtseStress(account = {}, options = {}) {
   const input = buildStressInput(account, options);

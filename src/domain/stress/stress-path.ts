@@ -1,4 +1,4 @@
-import { AMOUNT_TOLERANCE, MOVE_TOLERANCE } from './precision';
+import { AMOUNT_TOLERANCE, MOVE_TOLERANCE } from '../risk/precision';
 import {
   calculateMarginLevelPercent,
   evaluateSegment,
@@ -7,7 +7,7 @@ import {
   type EquityAndMargin,
   type Path,
   type PathSegment,
-} from './projection';
+} from '../risk/projection';
 
 /** The worst that the account has been through up to some progress. */
 export interface WorstPoint {

@@ -1,12 +1,12 @@
 import { findAssetClass, findCurrencyPair, type CurrencyPair } from './asset-class';
 import type { BuiltInMove, BuiltInTarget } from './built-in-scenarios';
-import { convertPercentToMove, MAX_MOVE_PERCENT } from './move';
+import { convertPercentToMove, MAX_MOVE_PERCENT } from '../risk/move';
 import { findCountry, isNamedMarket } from './named-markets';
-import { MOVE_TOLERANCE, removeFloatError } from './precision';
-import type { ProjectedMarket } from './projection-model';
+import { MOVE_TOLERANCE, removeFloatError } from '../risk/precision';
+import type { ProjectedMarket } from '../risk/projection-model';
 import { evaluateStress, prepareStress, type StressInput, type StressResult } from './stress-test';
-import { convertPercentToFraction } from './thresholds';
-import { createExcessPaths, findWorstMove, projectMarket } from './worst-move';
+import { convertPercentToFraction } from '../risk/thresholds';
+import { createExcessPaths, findWorstMove, projectMarket } from '../risk/worst-move';
 
 /** A move of a built-in scenario, or of a saved one, which has no `basis`. */
 type Move = Pick<BuiltInMove, 'target' | 'movePercent'> & Partial<Pick<BuiltInMove, 'basis'>>;

@@ -1,10 +1,10 @@
 import { indexBy } from '../collections';
 import { createKnown, createUnknown, type Figure } from '../figure';
 import { convertMoneyToNumber, getMinorUnits, type Money } from '../money';
-import { findExit, type ProjectionOptions } from './deal-projection';
-import { roundProjectedAmount } from './precision';
-import type { ExitKind } from './projected-deal';
-import type { ModelledPosition, ProjectionModel } from './projection-model';
+import { findExit, type ProjectionOptions } from '../risk/deal-projection';
+import { roundProjectedAmount } from '../risk/precision';
+import type { ExitKind } from '../risk/projected-deal';
+import type { ModelledPosition, ProjectionModel } from '../risk/projection-model';
 import { isProgressReached } from './stress-path';
 
 export type CoverByDealId = ReadonlyMap<string, Money>;

@@ -1,4 +1,4 @@
-import { MIN_MOVE_PERCENT, validateMovePercent, type MoveError } from './move';
+import { MIN_MOVE_PERCENT, validateMovePercent, type MoveError } from '../risk/move';
 import type { MoveTarget, SavedScenario, ScenarioMove } from './scenario';
 
 export const MAX_SCENARIO_NAME_LENGTH = 60;

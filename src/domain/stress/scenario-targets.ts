@@ -2,7 +2,7 @@ import { Decimal } from '../decimal';
 import { isSupportedCurrency } from '../money';
 import { findCurrencyPair } from './asset-class';
 import type { BuiltInScenario } from './built-in-scenarios';
-import type { ProjectedMarket } from './projection-model';
+import type { ProjectedMarket } from '../risk/projection-model';
 import { ASSET_CLASSES, type MoveTarget, type ScenarioMove } from './scenario';
 import type { MovedMarket } from './scenario-stress';
 

@@ -1,11 +1,15 @@
 import type { Money } from '../money';
 import type { Thresholds } from '../settings';
-import type { Fill, ProjectionOptions } from './deal-projection';
-import { convertPercentToMove } from './move';
-import { removeFloatError, roundProjectedAmount } from './precision';
-import { calculateMarginLevelPercent, projectMoves, type EquityAndMargin } from './projection';
-import type { ProjectedMarket, ProjectionModel } from './projection-model';
-import { createDeposit } from './remedy';
+import type { Fill, ProjectionOptions } from '../risk/deal-projection';
+import { convertPercentToMove } from '../risk/move';
+import { removeFloatError, roundProjectedAmount } from '../risk/precision';
+import {
+  calculateMarginLevelPercent,
+  projectMoves,
+  type EquityAndMargin,
+} from '../risk/projection';
+import type { ProjectedMarket, ProjectionModel } from '../risk/projection-model';
+import { createDeposit } from '../risk/remedy';
 import {
   createStressPath,
   evaluateStressPath,
@@ -21,7 +25,7 @@ import {
   type PositionOutcome,
   type StressedPosition,
 } from './stressed-position';
-import { convertPercentToFraction, type MarginState } from './thresholds';
+import { convertPercentToFraction, type MarginState } from '../risk/thresholds';
 
 export const DEFAULT_STRESS_OPTIONS: ProjectionOptions = {
   shouldFillOrders: true,
