@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { press, pullToRefresh, renderConnectedApp } from '../harness/render-app';
 import { openScenarios, selectRadio, typeText } from '../harness/stress-test';
 
@@ -152,5 +153,27 @@ describe('built-in scenarios', () => {
     await renderConnectedApp();
     await openScenarios();
     expect(screen.getByText('Spot Gold and Oil - Brent Crude are left unmoved.')).toBeOnTheScreen();
+  });
+});
+
+describe('a long list of positions at risk', () => {
+  async function openPositionsAtRisk() {
+    await renderConnectedApp({ fixture: 'fifteen-positions' });
+    await press('Stress test');
+    await typeText('Move', '-100');
+    await press('Show all 15: Positions at risk');
+    return within(screen.UNSAFE_getByType(Modal));
+  }
+
+  test('opens in a sheet with the rows that the screen leaves out', async () => {
+    const sheet = await openPositionsAtRisk();
+    expect(sheet.getAllByText(/^(from now|unmoved)$/).length).toBeGreaterThan(6);
+  });
+
+  test('closes its sheet when a row opens a position', async () => {
+    const sheet = await openPositionsAtRisk();
+    fireEvent.press(sheet.getByText('from now'));
+    await screen.findByText('Money behind it');
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   });
 });

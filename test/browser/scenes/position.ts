@@ -67,6 +67,16 @@ export const scenes = {
     await preview.waitForText('This position has closed');
   },
   extreme: createScene('extreme', /^[^,]{60}/),
+  'funding-rates-large': async (preview) => {
+    await preview.connect({ fixture: 'large' });
+    await preview.press(/funding rates are missing/);
+    await preview.page.getByPlaceholder('e.g. 6.5').nth(3).fill('690');
+    await preview.page.mouse.move(160, 300);
+    await preview.page.mouse.wheel(0, 3000);
+    await preview.page.locator('input[value="690"]').waitFor({ state: 'detached' });
+    await preview.press('Save rates');
+    await preview.waitForText('Enter a yearly rate from');
+  },
   'funding-rates': async (preview) => {
     await preview.connect();
     await preview.press(/funding rates are missing/);

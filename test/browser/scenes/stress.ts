@@ -60,6 +60,10 @@ export const scenes = {
     await preview.press(/Change$/);
     await preview.getField('Search').fill('1');
   },
+  'all-at-risk': async (preview) => {
+    await moveMarket(preview, 'fifteen-positions', '−100');
+    await preview.press('Show all 15: Positions at risk');
+  },
   scenarios: (preview) => openScenarios(preview),
   'scenario-chosen': async (preview) => {
     await openScenarios(preview);
