@@ -63,7 +63,8 @@ export interface StandInState {
   faults: ActiveFault[];
   /** The last successful GET response by URL, for the caching proxy fault. */
   responseCache: Map<string, IgResponse>;
-  hold: { route?: RouteName } | null;
+  /** Without `route` or `requestCount`, every response is held. */
+  hold: { route?: RouteName; requestCount?: number } | null;
   heldResponses: (() => void)[];
   createdDealCount: number;
 }

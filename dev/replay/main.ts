@@ -11,7 +11,7 @@ async function replayFiles(filePaths: string[]): Promise<void> {
   for (const filePath of filePaths) {
     try {
       // npm runs a script in the project's root and keeps the caller's directory in INIT_CWD.
-      const bytes = await readFile(path.resolve(process.env.INIT_CWD ?? '', filePath));
+      const bytes = await readFile(path.resolve(String(process.env.INIT_CWD ?? ''), filePath));
       const input = JSON.parse(new TextDecoder().decode(bytes)) as ReplayCase;
       console.log(JSON.stringify(await replayCase(input)));
     } catch (error) {

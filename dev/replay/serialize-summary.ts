@@ -17,7 +17,7 @@ import {
 import { DEFAULT_STRESS_OPTIONS, stressAllMarkets } from '../../src/domain/stress/stress-test';
 import type { OrderValuation } from '../../src/domain/valuation/order-valuation';
 
-export function serializeMoney(money: Money): string {
+function serializeMoney(money: Money): string {
   return convertMoneyToDecimal(money).toFixed(getMinorUnitDigits(getCurrencyCode(money)));
 }
 
@@ -102,9 +102,11 @@ export function serializeSummary(
   return {
     account: serializeAccount(summary),
     positions: Object.fromEntries(
-      positions.map((p) => [p.dealId, serializePosition(p, hasTransactions)]),
+      positions.map((position) => [position.dealId, serializePosition(position, hasTransactions)]),
     ),
-    orders: Object.fromEntries(valuation.orders.map((o) => [o.order.dealId, serializeOrder(o)])),
+    orders: Object.fromEntries(
+      valuation.orders.map((entry) => [entry.order.dealId, serializeOrder(entry)]),
+    ),
     ...(stressMovePercent !== undefined && { stress: serializeStress(summary, stressMovePercent) }),
   };
 }

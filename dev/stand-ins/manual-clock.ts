@@ -10,7 +10,9 @@ export function createManualClock(startTime: Timestamp): ManualClock {
   let now = startTime;
   const timers = new Set<{ dueAt: Timestamp; callback: () => void }>();
   const findNextTimer = (endTime: Timestamp) =>
-    [...timers].filter(({ dueAt }) => dueAt <= endTime).sort((a, b) => a.dueAt - b.dueAt)[0];
+    [...timers]
+      .filter(({ dueAt }) => dueAt <= endTime)
+      .sort((first, second) => first.dueAt - second.dueAt)[0];
 
   return {
     getTime: () => now,

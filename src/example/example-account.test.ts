@@ -8,7 +8,8 @@ import { EXAMPLE_SNAPSHOT } from './example-account';
 
 const valuation = valueAccount(EXAMPLE_SNAPSHOT, [], bundledFxRates);
 
-const findPosition = (dealId) => valuation.positions.find((p) => p.position.dealId === dealId);
+const findPosition = (dealId) =>
+  valuation.positions.find(({ position }) => position.dealId === dealId);
 
 function sumPositions(key) {
   const amounts = getKnownValues(valuation.positions.map((position) => position[key]));

@@ -19,7 +19,9 @@ export function createExampleBroker(clock: Clock): Broker {
         .map(({ details, quote }) => ({ ...details.instrument, quote }))
         .filter(({ name }) => name.toLowerCase().includes(searchTerm.toLowerCase())),
     getTransactionPage: async (from) => ({
-      transactions: createExampleTransactions(clock.getTime()).filter((t) => t.occurredAt >= from),
+      transactions: createExampleTransactions(clock.getTime()).filter(
+        ({ occurredAt }) => occurredAt >= from,
+      ),
       unreadableCount: 0,
       pageCount: 1,
     }),

@@ -37,7 +37,9 @@ const MAX_FRESH_AGE_MS = 1.5 * MINUTE_MS;
 export const ALLOWANCE_PAUSE_MS = MINUTE_MS;
 
 export function getSelection({ connection }: StoredData): AccountSelection | null {
-  const account = connection?.accounts.find((a) => a.accountId === connection.selectedAccountId);
+  const account = connection?.accounts.find(
+    ({ accountId }) => accountId === connection.selectedAccountId,
+  );
   if (!connection || !account) return null;
   return { account, accountKey: createAccountKey(connection.environment, account.accountId) };
 }

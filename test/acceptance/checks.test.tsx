@@ -1,14 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { selectAccountData } from '../../src/state/app-state';
 import { commitSelectedAccount } from '../../src/state/app-store';
 import { buildPlan } from '../builders/plan';
-import { press, pullToRefresh, renderConnectedApp, waitForSync } from '../harness/render-app';
+import {
+  press,
+  pullToRefresh,
+  renderConnectedApp,
+  selectRadio,
+  waitForSync,
+} from '../harness/render-app';
 
 const FTSE_EPIC = 'IX.D.FTSE.DAILY.IP';
 const DAX_EPIC = 'IX.D.DAX.DAILY.IP';
 const NEXT_CONTRACT_EPIC = 'IX.D.FTSE.MONTH2.IP';
 
-const selectOption = async (name) => fireEvent.press(await screen.findByRole('radio', { name }));
 const expectLabel = async (label) => expect(await screen.findByLabelText(label)).toBeOnTheScreen();
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const getAccountData = (app) => selectAccountData(app.state.getState());
@@ -135,7 +140,7 @@ describe('a partial close', () => {
 
   test('keeping the amount ends the check and releases nothing', async () => {
     await openPartialClose();
-    await selectOption(/^Keep the amount/);
+    await selectRadio(/^Keep the amount/);
     await press('Save cover');
     await expectLabel('Set aside, −£4,000.00');
     expect(screen.queryByText(/was partly closed/)).toBeNull();
@@ -183,7 +188,7 @@ describe('an ambiguous roll', () => {
   test('moves the cover to the chosen position', async () => {
     const app = await raiseAmbiguousRoll();
     await press(/roll over\?/);
-    await selectOption(/at 10,100/);
+    await selectRadio(/at 10,100/);
     await press('Move cover');
     await expectText('£2,000 of cover carried over');
     expect(getAccountData(app).covers).toMatchObject([{ dealId: 'SECOND', amount: '2000' }]);
@@ -192,7 +197,7 @@ describe('an ambiguous roll', () => {
   test('releases the cover when no position is its successor', async () => {
     await raiseAmbiguousRoll();
     await press(/roll over\?/);
-    await selectOption(/^Release it/);
+    await selectRadio(/^Release it/);
     await press('Release cover');
     await expectLabel('Set aside, £0.00');
   });
@@ -217,7 +222,7 @@ describe('a plan that opened at a different size', () => {
 
   test('cancelling ends the plan without setting cover', async () => {
     const app = await openPlanMismatch();
-    await selectOption(/^No, cancel the plan/);
+    await selectRadio(/^No, cancel the plan/);
     await press('Cancel plan');
     await expectLabel('Set aside, £0.00');
     expect(getAccountData(app).plans).toMatchObject([{ status: 'cancelled' }]);

@@ -4,7 +4,7 @@ import { selectAccountData } from '../../src/state/app-state';
 import { commitSelectedAccount } from '../../src/state/app-store';
 import { NOW } from '../builders/domain';
 import { connectStore, launchStore } from '../harness/launch-store';
-import { countRequests, selectAccountById } from '../harness/plan-actions';
+import { selectAccountById } from '../harness/plan-actions';
 import {
   advanceClock,
   getRenderedStore,
@@ -14,6 +14,7 @@ import {
   renderConnectedApp,
 } from '../harness/render-app';
 import { createTestEnvironment } from '../harness/test-environment';
+import { listRequests } from '../harness/store-helpers';
 
 const FUNDING_TEXT = 'Daily Financing Adjustment - Index Interest for 1 day FTSE 100';
 
@@ -119,7 +120,7 @@ test('every page of a long history is stored once, also after an overlapping dow
   const rows = Array.from({ length: 1200 }, (_, index) => buildRow(-1, index % 300));
   const environment = await renderCosts(rows);
   await advanceClock(environment, HOUR_MS + 60_000);
-  expect(countRequests(environment, 'transactions')).toBe(4);
+  expect(listRequests(environment.ig, 'transactions')).toHaveLength(4);
   expect(getAccountData().transactions).toHaveLength(1200);
 });
 

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { generateFixture } from '../../dev/ig-stand-in/fixtures/generate-fixture';
 import { selectAccountData } from '../../src/state/app-state';
-import { typeInField } from '../harness/position-screen';
-import { press, renderConnectedApp } from '../harness/render-app';
+import { press, renderConnectedApp, typeInField } from '../harness/render-app';
 
 async function renderFundingRates(fixture = 'worked-example') {
   const environment = await renderConnectedApp({ fixture });

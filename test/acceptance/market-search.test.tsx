@@ -1,7 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { countRequests, openMarketSearch, searchFor, typeInto } from '../harness/plan-actions';
-import { advanceClock, openTab, press, renderApp, renderConnectedApp } from '../harness/render-app';
+import { openMarketSearch, searchFor } from '../harness/plan-actions';
+import {
+  advanceClock,
+  openTab,
+  press,
+  renderApp,
+  renderConnectedApp,
+  typeInField,
+} from '../harness/render-app';
 import { createTestEnvironment } from '../harness/test-environment';
+import { listRequests } from '../harness/store-helpers';
 
 async function renderMarketSearch() {
   const environment = await renderConnectedApp({ fixture: 'default' });
@@ -22,18 +30,18 @@ test('acceptance check 10: after Disconnect, market search shows the Connect pro
 test('held markets are offered without a request', async () => {
   const environment = await renderMarketSearch();
   expect(screen.getByLabelText('Spot Gold, Daily')).toBeOnTheScreen();
-  expect(countRequests(environment, 'marketSearch')).toBe(0);
+  expect(listRequests(environment.ig, 'marketSearch')).toHaveLength(0);
 });
 
 test('quick keystrokes send one request', async () => {
   const environment = await renderMarketSearch();
   for (const text of ['te', 'tes', 'tesl']) {
-    typeInto('Search markets', text);
+    await typeInField('Search markets', text);
     await advanceClock(environment, 300);
   }
   await searchFor(environment, 'tesla');
   await screen.findByText('Tesla Inc');
-  expect(countRequests(environment, 'marketSearch')).toBe(1);
+  expect(listRequests(environment.ig, 'marketSearch')).toHaveLength(1);
 });
 
 test('a repeated term is not requested again', async () => {
@@ -44,7 +52,7 @@ test('a repeated term is not requested again', async () => {
   await screen.findByText('Barclays PLC');
   await searchFor(environment, ' TESLA ');
   await screen.findByText('Tesla Inc');
-  expect(countRequests(environment, 'marketSearch')).toBe(2);
+  expect(listRequests(environment.ig, 'marketSearch')).toHaveLength(2);
 });
 
 test('the response to an earlier term is not shown', async () => {
@@ -63,7 +71,7 @@ test('an overlong term is refused without a request', async () => {
   const environment = await renderMarketSearch();
   await searchFor(environment, 'x'.repeat(81));
   expect(screen.getByText('That’s too long. Use at most 80 characters.')).toBeOnTheScreen();
-  expect(countRequests(environment, 'marketSearch')).toBe(0);
+  expect(listRequests(environment.ig, 'marketSearch')).toHaveLength(0);
 });
 
 test('contracts on one market are labelled by expiry, the held one first', async () => {

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { chooseSearchedMarket, planGold, typeInto } from '../harness/plan-actions';
-import { press, renderConnectedApp } from '../harness/render-app';
+import { chooseSearchedMarket, planGold } from '../harness/plan-actions';
+import { press, renderConnectedApp, typeInField } from '../harness/render-app';
 
 test('a plan below the minimum size cannot be saved', async () => {
   await renderConnectedApp();
@@ -19,7 +19,7 @@ test('the suggested amount reaches the minimum size', async () => {
 test('a plan whose margin is above its amount cannot be saved', async () => {
   await renderConnectedApp();
   await planGold('1000');
-  typeInto('Leverage', '50');
+  await typeInField('Leverage', '50');
   expect(screen.getByText('IG’s margin is more than your amount')).toBeOnTheScreen();
   expect(screen.queryByText('Save plan')).not.toBeOnTheScreen();
 });
@@ -27,7 +27,7 @@ test('a plan whose margin is above its amount cannot be saved', async () => {
 test('the suggested leverage brings the margin within the amount', async () => {
   await renderConnectedApp();
   await planGold('1000');
-  typeInto('Leverage', '50');
+  await typeInField('Leverage', '50');
   await press('Use 20.00×');
   expect(screen.getByLabelText('Margin needed, £999.44')).toBeOnTheScreen();
 });
@@ -35,7 +35,7 @@ test('the suggested leverage brings the margin within the amount', async () => {
 test('one press applies both a suggested amount and a suggested leverage', async () => {
   await renderConnectedApp();
   await planGold('0.10');
-  typeInto('Leverage', '50');
+  await typeInField('Leverage', '50');
   await press(/^Use £1.94 at 20/);
   expect(screen.getByText('Save plan')).toBeOnTheScreen();
 });
@@ -51,8 +51,8 @@ test('a market without a price is sized from a typed price', async () => {
   const environment = await renderConnectedApp({ fixture: 'default' });
   await chooseSearchedMarket(environment, 'vodafone', /^Vodafone/);
   await screen.findByText('Daily · no price from IG');
-  typeInto('Amount', '1000');
-  typeInto('Opening price', '125');
+  await typeInField('Amount', '1000');
+  await typeInField('Opening price', '125');
   expect(screen.getByLabelText(/^Size to open at IG, £32 a point/)).toBeOnTheScreen();
 });
 

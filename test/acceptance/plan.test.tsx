@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import {
-  chooseSearchedMarket,
-  countRequests,
-  planGold,
-  selectAccountById,
-  typeInto,
-} from '../harness/plan-actions';
-import { advanceClock, press, renderConnectedApp } from '../harness/render-app';
+import { chooseSearchedMarket, planGold, selectAccountById } from '../harness/plan-actions';
+import { advanceClock, press, renderConnectedApp, typeInField } from '../harness/render-app';
+import { listRequests } from '../harness/store-helpers';
 
 const TESLA_EPIC = 'UD.D.TSLA.DAILY.IP';
 
@@ -42,9 +37,9 @@ test('another market is requested once, whatever is typed', async () => {
   const environment = await renderConnectedApp({ fixture: 'default' });
   environment.ig.clearRequests();
   await chooseTesla(environment);
-  typeInto('Amount', '5000');
-  typeInto('Leverage', '2');
-  expect(countRequests(environment, 'marketDetails')).toBe(1);
+  await typeInField('Amount', '5000');
+  await typeInField('Leverage', '2');
+  expect(listRequests(environment.ig, 'marketDetails')).toHaveLength(1);
 });
 
 test('a refresh replaces the quote of a market that is not held', async () => {
@@ -89,7 +84,7 @@ test('a typed price replaces the quoted price', async () => {
   await renderConnectedApp();
   await planGold('1000');
   await press('Type a price');
-  typeInto('Opening price', '4,000');
+  await typeInField('Opening price', '4,000');
   expect(screen.getByLabelText(/^Size to open at IG, £1 a point/)).toBeOnTheScreen();
 });
 
@@ -97,7 +92,7 @@ test('an unreadable typed price gives no size', async () => {
   await renderConnectedApp();
   await planGold('1000');
   await press('Type a price');
-  typeInto('Opening price', '39oo');
+  await typeInField('Opening price', '39oo');
   expect(screen.queryByText('Save plan')).not.toBeOnTheScreen();
 });
 

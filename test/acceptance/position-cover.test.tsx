@@ -1,8 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectAccountData } from '../../src/state/app-state';
 import { PositionScreen } from '../../src/ui/screens/position/PositionScreen';
-import { openPosition, renderPosition, typeInField } from '../harness/position-screen';
-import { advanceClock, press, renderApp, renderConnectedApp } from '../harness/render-app';
+import { openPosition, renderPosition } from '../harness/position-screen';
+import {
+  advanceClock,
+  press,
+  renderApp,
+  renderConnectedApp,
+  typeInField,
+} from '../harness/render-app';
 import { createTestEnvironment } from '../harness/test-environment';
 
 const GSK_EPIC = 'KA.D.GSK.DAILY.IP';

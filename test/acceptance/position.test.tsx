@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { openPosition, renderPosition, typeInField } from '../harness/position-screen';
-import { advanceClock, press, pullToRefresh, renderApp } from '../harness/render-app';
+import { openPosition, renderPosition } from '../harness/position-screen';
+import { advanceClock, press, pullToRefresh, renderApp, typeInField } from '../harness/render-app';
 import { createTestEnvironment } from '../harness/test-environment';
 
 const FTSE_EPIC = 'IX.D.FTSE.DAILY.IP';

@@ -17,7 +17,7 @@ function getCellIndex(element) {
 function getRowNames() {
   return screen
     .getAllByRole('button', { name: /, (Buy|Sell) / })
-    .sort((a, b) => getCellIndex(a) - getCellIndex(b))
+    .sort((first, second) => getCellIndex(first) - getCellIndex(second))
     .map((row) => row.props.accessibilityLabel.split(',')[0]);
 }
 

@@ -1,7 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 import { ScenarioEditorScreen } from '../../src/ui/screens/scenario-editor/ScenarioEditorScreen';
-import { press, renderApp, renderConnectedApp } from '../harness/render-app';
-import { openScenarios, selectRadio, typeText } from '../harness/stress-test';
+import {
+  press,
+  renderApp,
+  renderConnectedApp,
+  selectRadio,
+  typeInField,
+} from '../harness/render-app';
+import { openScenarios } from '../harness/stress-test';
 
 const RESULT_LABEL = 'Margin level in “Dip”, 150%, No margin call';
 
@@ -16,14 +22,14 @@ async function openNewScenario() {
 
 async function addMove(label, percentText) {
   await press('Add a move');
-  await typeText('Search', label);
+  await typeInField('Search', label);
   await press(new RegExp(`^${label},`));
-  await typeText(label, percentText);
+  await typeInField(label, percentText);
 }
 
 async function fillScenario(percentText = '-5') {
   const environment = await openNewScenario();
-  await typeText('Name', ' Dip ');
+  await typeInField('Name', ' Dip ');
   await addMove('Indices', percentText);
   return environment;
 }

@@ -1,7 +1,13 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
-import { press, pullToRefresh, renderConnectedApp } from '../harness/render-app';
-import { openScenarios, selectRadio, typeText } from '../harness/stress-test';
+import {
+  press,
+  pullToRefresh,
+  renderConnectedApp,
+  selectRadio,
+  typeInField,
+} from '../harness/render-app';
+import { openScenarios } from '../harness/stress-test';
 
 const FTSE_EPIC = 'IX.D.FTSE.DAILY.IP';
 
@@ -20,7 +26,7 @@ const toggleSwitch = (name) => fireEvent.press(screen.getByRole('switch', { name
 describe('one market', () => {
   test('acceptance check 12: a 10% fall shows the margin level and flags the positions at risk', async () => {
     await openStressTest({ fixture: 'one-long' });
-    await typeText('Move', '-10');
+    await typeInField('Move', '-10');
     await expectLabel('Margin level if FTSE 100 falls 10%, 50%, Close-out');
     await expectLabel('FTSE 100, Buy £5 a point, −£5,000.00, from now');
     expect(screen.getByText('At risk: your position')).toBeOnTheScreen();
@@ -28,26 +34,26 @@ describe('one market', () => {
 
   test('a margin call shows the equity and the deposit that would end it', async () => {
     await openStressTest();
-    await typeText('Move', '-25');
+    await typeInField('Move', '-25');
     await expectLabel('Equity, from £16,740.54 to £4,490.54');
     await expectLabel('Deposit to end the call, £1,283.26, if margin doesn’t shrink');
   });
 
   test('a loss past its cover is flagged without a margin call', async () => {
     await openStressTest({ covers: { POSITION1: '4000' } });
-    await typeText('Move', '-15');
+    await typeInField('Move', '-15');
     await expectLabel(/^FTSE 100.*Loses £5,448.00 from opening, more than its cover$/);
   });
 
   test('typed points set the percentage', async () => {
     await openStressTest();
-    await typeText('Points', '−2,500');
+    await typeInField('Points', '−2,500');
     expect(screen.getByLabelText('Move')).toHaveDisplayValue('−25');
   });
 
   test('a slider step replaces typed points', async () => {
     await openStressTest();
-    await typeText('Points', '-2500');
+    await typeInField('Points', '-2500');
     const nativeEvent = { actionName: 'decrement' };
     fireEvent(screen.getByLabelText('Market move'), 'accessibilityAction', { nativeEvent });
     expect(screen.getByLabelText('Points')).toHaveDisplayValue('−2,550');
@@ -55,7 +61,7 @@ describe('one market', () => {
 
   test('a fall of more than 100% is refused', async () => {
     await openStressTest();
-    await typeText('Move', '-150');
+    await typeInField('Move', '-150');
     expect(screen.getByText('A price can’t fall by more than 100%.')).toBeOnTheScreen();
     await expectLabel(/^Margin level if FTSE 100 falls 10%/);
   });
@@ -63,7 +69,7 @@ describe('one market', () => {
   test('a chosen short market starts with a rise', async () => {
     await openStressTest();
     await press(/Change$/);
-    await typeText('Search', 'germ');
+    await typeInField('Search', 'germ');
     await press('Germany 40, 1 position');
     await expectLabel(/^Margin level if Germany 40 rises 10%/);
   });
@@ -160,7 +166,7 @@ describe('a long list of positions at risk', () => {
   async function openPositionsAtRisk() {
     await renderConnectedApp({ fixture: 'fifteen-positions' });
     await press('Stress test');
-    await typeText('Move', '-100');
+    await typeInField('Move', '-100');
     await press('Show all 15: Positions at risk');
     return within(screen.UNSAFE_getByType(Modal));
   }

@@ -1,8 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectAccountData } from '../../src/state/app-state';
 import { saveThresholds } from '../../src/state/settings';
-import { openTab, press, renderConnectedApp } from '../harness/render-app';
-import { typeText } from '../harness/stress-test';
+import { openTab, press, renderConnectedApp, typeInField } from '../harness/render-app';
 
 const IG_LEVELS = { marginCallPercent: '100', closeOutPercent: '50' };
 
@@ -23,14 +22,14 @@ async function saveLevels() {
 
 test('an edit previews the distance before and after', async () => {
   await openThresholds();
-  await typeText('Margin call', '150');
+  await typeInField('Margin call', '150');
   expect(await screen.findByLabelText('To a margin call, from 7.5% to 5.0%')).toBeOnTheScreen();
 });
 
 test('typed levels are saved as plain decimals', async () => {
   const app = await openThresholds();
-  await typeText('Margin call', ' 120 %');
-  await typeText('Close-out', '62,5');
+  await typeInField('Margin call', ' 120 %');
+  await typeInField('Close-out', '62,5');
   await saveLevels();
   expect(getThresholds(app)).toEqual({ marginCallPercent: '120', closeOutPercent: '62.5' });
 });
@@ -41,7 +40,7 @@ test.each([
   ['', 'Enter a number.'],
 ])('a close-out level of "%s" is refused', async (text, message) => {
   const app = await openThresholds();
-  await typeText('Close-out', text);
+  await typeInField('Close-out', text);
   await press('Save levels');
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(getThresholds(app)).toEqual(IG_LEVELS);
@@ -49,7 +48,7 @@ test.each([
 
 test('a level below IG’s carries a warning', async () => {
   await openThresholds();
-  await typeText('Close-out', '40');
+  await typeInField('Close-out', '40');
   expect(await screen.findByText('Lower than IG’s levels')).toBeOnTheScreen();
 });
 

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../src/domain/time';
-import { buildInstrument, NOW } from './domain';
+import { buildInstrument } from './domain';
 
 /** Friday 8 January, three hours after Thursday's cut-off. */
 export const CHARGED_AT = Date.parse('2027-01-08T01:00:00Z');
@@ -32,16 +32,4 @@ export function buildFundingRate(overrides = {}) {
     effectiveAt: CHARGED_AT - DAY_MS,
     ...overrides,
   };
-}
-
-/** Two rows a night for each of 10 markets, newest first. */
-export function buildChargeHistory(rowCount) {
-  return Array.from({ length: rowCount }, (_, index) => {
-    const label = index % 2 === 0 ? 'Financing Adjustment' : 'Admin Fee';
-    return buildCharge({
-      occurredAt: NOW - Math.floor(index / 20) * DAY_MS,
-      description: `Daily ${label} - FX Interest for 1 day Market ${Math.floor(index / 2) % 10}`,
-      amount: (-(index % 997) / 100 - 0.01).toFixed(2),
-    });
-  });
 }

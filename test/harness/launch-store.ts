@@ -7,7 +7,7 @@ import { saveCovers } from '../../src/state/covers';
 import { startApp } from '../../src/state/launch';
 import { createTestEnvironment, registerCleanup } from './test-environment';
 
-export function waitForState(app, isExpected) {
+function waitForState(app, isExpected) {
   return new Promise((resolve) => {
     const resolveIfExpected = () => {
       if (!isExpected(app.state.getState())) return;

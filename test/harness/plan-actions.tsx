@@ -1,17 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { switchAccount } from '../../src/state/connection';
 import { SEARCH_DEBOUNCE_MS } from '../../src/ui/screens/market-search/use-market-search';
-import { advanceClock, openTab, press, waitForSync } from './render-app';
+import { advanceClock, openTab, press, typeInField, waitForSync } from './render-app';
 
 export const GOLD_EPIC = 'CS.D.USCGC.TODAY.IP';
-
-export function typeInto(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export function countRequests({ ig }, route) {
-  return ig.getRequests().filter((request) => request.route === route).length;
-}
 
 export async function openMarketSearch() {
   await openTab('Plan');
@@ -21,7 +13,7 @@ export async function openMarketSearch() {
 
 /** Types `searchText` and lets the debounce elapse. */
 export async function searchFor(environment, searchText) {
-  typeInto('Search markets', searchText);
+  await typeInField('Search markets', searchText);
   await advanceClock(environment, SEARCH_DEBOUNCE_MS);
 }
 
@@ -30,7 +22,7 @@ export async function planGold(amountText) {
   await openMarketSearch();
   await press(/^Spot Gold, Daily$/);
   await screen.findByText('Daily · buy at 3,873.8');
-  typeInto('Amount', amountText);
+  await typeInField('Amount', amountText);
 }
 
 export async function chooseSearchedMarket(environment, searchText, optionName) {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { openTab, renderConnectedApp } from './render-app';
 
 export async function openPosition(name) {
@@ -12,9 +12,4 @@ export async function renderPosition(fixture, name, options = {}) {
   const environment = await renderConnectedApp({ fixture, ...options });
   await openPosition(name);
   return environment;
-}
-
-export async function typeInField(label, text) {
-  fireEvent(screen.getByLabelText(label), 'focus');
-  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }

@@ -1,13 +1,9 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { setTimeout as delay } from 'node:timers/promises';
 import { RefreshControl } from 'react-native';
 import { App } from '../../src/App';
 import { StoreScreens } from '../../src/ui/app/StoreScreens';
 import { launchConnectedStore, waitUntilIdle } from './launch-store';
 import { registerCleanup } from './test-environment';
-
-/** The tab navigator updates its state 32 ms after it mounts, which must happen inside `act`. */
-const TAB_UPDATE_DELAY_MS = 50;
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -21,13 +17,26 @@ export function waitForSync() {
   return act(() => waitUntilIdle(getRenderedStore()));
 }
 
+/**
+ * Runs every timer of the current test inside `act`. The tab navigator
+ * and FlashList update their state from timers that a test cannot observe.
+ */
+function runTimersInAct() {
+  const { setTimeout } = globalThis;
+  globalThis.setTimeout = (callback, delayMs, ...parameters) =>
+    setTimeout(() => act(() => void callback(...parameters)), delayMs);
+  registerCleanup(() => {
+    globalThis.setTimeout = setTimeout;
+  });
+}
+
 /** Launches the whole app in `environment`. Call `screen.unmount()` first to restart it. */
 export async function renderApp(environment, { shouldWaitForSync = true } = {}) {
+  runTimersInAct();
   const { unmount } = render(<App services={environment.createServices()} />);
   registerCleanup(unmount);
   await waitFor(getRenderedStore);
   if (shouldWaitForSync) await waitForSync();
-  await act(() => delay(TAB_UPDATE_DELAY_MS));
 }
 
 /** Launches the app on Home, connected and synced. Takes the options of `launchConnectedStore`. */
@@ -43,10 +52,18 @@ export async function press(name) {
   await act(async () => fireEvent.press(button));
 }
 
+export async function selectRadio(name) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function typeInField(label, text) {
+  fireEvent(await screen.findByLabelText(label), 'focus');
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
 export async function openTab(name) {
   const tab = await screen.findByLabelText(`${name} tab`);
   await act(async () => fireEvent.press(tab));
-  await act(() => delay(TAB_UPDATE_DELAY_MS));
 }
 
 export async function pullToRefresh() {

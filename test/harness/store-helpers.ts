@@ -1,11 +1,8 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { selectAccountData } from '../../src/state/app-state';
 import { switchAccount } from '../../src/state/connection';
 import { serializeMoney } from '../builders/domain';
 import { waitUntilIdle } from './launch-store';
-
-const POLL_INTERVAL_MS = 5;
-const POLL_TIMEOUT_MS = 15_000;
+import { waitUntil } from './wait-until';
 
 export const getState = (app) => app.state.getState();
 export const getSelectedData = (app) => selectAccountData(getState(app));
@@ -18,10 +15,13 @@ export const getOpenDealIds = (app) => [...getState(app).summary.positionByDealI
 /** Returns the stored amount of each covered position of the selected account, by deal id. */
 export function getCoverAmounts(app) {
   const covered = getState(app).summary.positions.filter(({ cover }) => cover);
-  return Object.fromEntries(covered.map((p) => [p.dealId, serializeMoney(p.cover.amount)]));
+  return Object.fromEntries(
+    covered.map(({ dealId, cover }) => [dealId, serializeMoney(cover.amount)]),
+  );
 }
 
-export const listRequests = (ig, route) => ig.getRequests().filter((r) => r.route === route);
+export const listRequests = (ig, route) =>
+  ig.getRequests().filter((request) => request.route === route);
 
 /** Returns the routes requested so far, sorted because a sync sends its requests in parallel. */
 export const listRoutes = (ig) =>
@@ -29,14 +29,6 @@ export const listRoutes = (ig) =>
     .getRequests()
     .map((request) => request.route)
     .sort();
-
-export async function waitUntil(isExpected) {
-  const deadline = Date.now() + POLL_TIMEOUT_MS;
-  while (!isExpected()) {
-    if (Date.now() > deadline) throw new Error(`Timed out waiting until ${isExpected}`);
-    await delay(POLL_INTERVAL_MS);
-  }
-}
 
 export const waitForHeldResponses = (ig, responseCount = 1) =>
   waitUntil(() => ig.getHeldResponseCount() >= responseCount);

@@ -1,7 +1,6 @@
 import { recordRenders } from './render-recorder';
 import { screen } from '@testing-library/react-native';
-import { openTab, press } from '../harness/render-app';
-import { selectRadio } from '../harness/stress-test';
+import { openTab, press, selectRadio } from '../harness/render-app';
 import { navigateTo, renderGeneratedApp, returnToTabs } from './generated-app';
 
 const MAX_RENDER_COUNT = 1200;

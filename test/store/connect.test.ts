@@ -3,9 +3,10 @@ import { convertToProblem } from '../../src/domain/problem';
 import { formatProblem } from '../../src/format/problem-text';
 import { connectBroker } from '../../src/state/connection';
 import { launchStore, waitUntilIdle } from '../harness/launch-store';
-import { getBalance, getState, listRequests, waitUntil } from '../harness/store-helpers';
+import { getBalance, getState, listRequests } from '../harness/store-helpers';
 import { createTestEnvironment } from '../harness/test-environment';
 import { EXPECTED_BY_FAULT } from './fault-table';
+import { waitUntil } from '../harness/wait-until';
 
 const { live } = STAND_IN_CREDENTIALS;
 

@@ -15,8 +15,10 @@ import { createTestEnvironment } from '../harness/test-environment';
 
 const NEW_EPIC = 'IX.D.DOW.DAILY.IP';
 
-const listBatches = (ig) => listRequests(ig, 'marketDetails').map((r) => r.query.epics.split(','));
-const listPageNumbers = (ig) => listRequests(ig, 'transactions').map((r) => r.query.pageNumber);
+const listBatches = (ig) =>
+  listRequests(ig, 'marketDetails').map((request) => request.query.epics.split(','));
+const listPageNumbers = (ig) =>
+  listRequests(ig, 'transactions').map((request) => request.query.pageNumber);
 const isMarginKnown = (app, dealId) =>
   getState(app).summary.positionByDealId.get(dealId).valuation.margin.isKnown;
 
@@ -56,7 +58,7 @@ describe('market details', () => {
     await runForSeconds(store, 25 * 60);
 
     const minutes = listRequests(store.ig, 'marketDetails').map(
-      (r) => (r.timeMs - NOW) / MINUTE_MS,
+      (request) => (request.timeMs - NOW) / MINUTE_MS,
     );
     expect(minutes.map(Math.floor)).toEqual([0, 10, 20]);
   });

@@ -19,9 +19,9 @@ import {
 } from '../harness/store-helpers';
 
 function holdResponse({ ig }, route) {
-  ig.holdResponses({ route });
+  ig.holdResponses({ route, requestCount: 1 });
   return {
-    called: waitForHeldResponses(ig).then(() => ig.holdResponses({ route: 'application' })),
+    called: waitForHeldResponses(ig),
     release: ig.releaseResponses,
   };
 }

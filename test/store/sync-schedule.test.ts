@@ -50,7 +50,9 @@ describe('a sync runs', () => {
 
     await runForSeconds(store, 100);
 
-    const elapsedTimesMs = listRequests(store.ig, 'positions').map((r) => r.timeMs - startTime);
+    const elapsedTimesMs = listRequests(store.ig, 'positions').map(
+      ({ timeMs }) => timeMs - startTime,
+    );
     expect(elapsedTimesMs).toEqual([30_000, 60_000, 90_000]);
   });
 

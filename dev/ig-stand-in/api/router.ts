@@ -8,7 +8,7 @@ import { getRouteName, type IgRequest, type IgResponse } from './messages';
 
 const MAX_RECORDED_REQUEST_COUNT = 20_000;
 
-function toIgRequest(request: Request, environment: Environment, timeMs: number): IgRequest {
+function createIgRequest(request: Request, environment: Environment, timeMs: number): IgRequest {
   const { method, path } = request;
   const query = Object.fromEntries(new URLSearchParams(request.url.split('?')[1]));
   return {
@@ -64,11 +64,16 @@ function respondAndRecord(state: StandInState, request: IgRequest) {
   return response;
 }
 
+function shouldHoldResponse({ hold, heldResponses }: StandInState, { route }: IgRequest): boolean {
+  if (!hold || (hold.route && hold.route !== route)) return false;
+  return heldResponses.length < (hold.requestCount ?? Infinity);
+}
+
 export function createIgRouter(state: StandInState, environment: Environment) {
   return express.Router().use(express.json(), (request, response) => {
-    const igRequest = toIgRequest(request, environment, state.getTime());
+    const igRequest = createIgRequest(request, environment, state.getTime());
     const igResponse = respondAndRecord(state, igRequest);
-    const isHeld = state.hold && (state.hold.route ?? igRequest.route) === igRequest.route;
+    const isHeld = shouldHoldResponse(state, igRequest);
     if (isHeld) state.heldResponses.push(() => sendResponse(response, igResponse));
     else sendResponse(response, igResponse);
   });

@@ -55,9 +55,12 @@ export function createConnectionControls(state: StandInState) {
     }),
 
     /** A held response is computed when its request arrives and sent on release. */
-    holdResponses: defineControl({ route: RouteSchema }, (hold) => {
-      state.hold = hold;
-    }),
+    holdResponses: defineControl(
+      { route: RouteSchema, requestCount: v.optional(CountSchema) },
+      (hold) => {
+        state.hold = hold;
+      },
+    ),
 
     releaseResponses: () => releaseHeldResponses(state),
 

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { waitUntil } from '../../../test/harness/wait-until';
 import { setUpStandIn } from '../../../test/stand-in/raw-client';
 
 const context = setUpStandIn();
@@ -85,7 +85,7 @@ test('reset restores the initial fixture', () => {
 test('a held response has the state at the time of its request', async () => {
   context.controls.holdResponses({ route: 'positions' });
   const pendingBody = context.client.getBody('/positions', 2);
-  while (context.controls.getHeldResponseCount() === 0) await sleep(5);
+  await waitUntil(() => context.controls.getHeldResponseCount() > 0);
   context.controls.closePosition({ dealId });
   context.controls.releaseResponses();
   expect((await pendingBody).positions).toHaveLength(6);

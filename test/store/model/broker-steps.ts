@@ -42,7 +42,9 @@ export const BROKER_STEPS = {
 
   closeHalf(run) {
     const model = pickModel(run);
-    const position = run.pick(listBrokerPositions(run, model).filter((p) => p.expiry === 'DFB'));
+    const position = run.pick(
+      listBrokerPositions(run, model).filter(({ expiry }) => expiry === 'DFB'),
+    );
     if (!position) return;
     run.ig.closePosition({ ...model.target, dealId: position.dealId, size: position.size / 2 });
   },

@@ -35,7 +35,8 @@ export function expectFreeFundsWithinAvailable({ app }, available) {
 
 function findSetAsideAmount({ positionByDealId, detachedCovers }, dealId) {
   const cover =
-    positionByDealId.get(dealId)?.cover ?? detachedCovers.find((d) => d.cover.dealId === dealId);
+    positionByDealId.get(dealId)?.cover ??
+    detachedCovers.find((detached) => detached.cover.dealId === dealId);
   return cover && convertMoneyToNumber(cover.amount);
 }
 
