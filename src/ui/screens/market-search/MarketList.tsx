@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MarketSearchResult } from '../../../domain/market';
 import { listMarketOptions } from '../../../domain/plan/market-options';
@@ -33,33 +33,38 @@ export function MarketList({ searchField, searchTerm, onSelect }: MarketListProp
     searchTerm.kind === 'valid' ? searchTerm.text : null,
   );
   const results = search.status === 'succeeded' ? search.results : null;
+  // The rows follow at a lower priority, so that they cannot delay a keystroke.
+  const filterText = useDeferredValue(searchTerm.text);
   const items = useMemo(() => {
     const deals = snapshot ? [...snapshot.positions, ...snapshot.orders] : [];
-    const { heldMarkets, otherMarkets } = listMarketOptions(deals, results ?? [], searchTerm.text);
+    const { heldMarkets, otherMarkets } = listMarketOptions(deals, results ?? [], filterText);
     return [
       ...listSectionItems('Your markets', heldMarkets),
       ...listSectionItems(heldMarkets.length > 0 ? 'Other markets' : 'Markets', otherMarkets),
     ];
-  }, [snapshot, results, searchTerm.text]);
+  }, [snapshot, results, filterText]);
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) =>
+      item.kind === 'header' ? (
+        <View style={{ paddingTop: spacing.md }}>
+          <SectionHeader title={item.title} />
+        </View>
+      ) : (
+        <NavigationRow
+          label={item.market.name}
+          detail={formatContract(item.market)}
+          onPress={() => onSelect(item.market)}
+        />
+      ),
+    [onSelect],
+  );
 
   return (
     <ListScreen
       data={items}
       keyExtractor={(item) => (item.kind === 'header' ? item.title : item.market.epic)}
       getItemType={(item) => item.kind}
-      renderItem={({ item }) =>
-        item.kind === 'header' ? (
-          <View style={{ paddingTop: spacing.md }}>
-            <SectionHeader title={item.title} />
-          </View>
-        ) : (
-          <NavigationRow
-            label={item.market.name}
-            detail={formatContract(item.market)}
-            onPress={() => onSelect(item.market)}
-          />
-        )
-      }
+      renderItem={renderItem}
       header={searchField}
       listFooter={
         <View style={{ paddingTop: spacing.md }}>

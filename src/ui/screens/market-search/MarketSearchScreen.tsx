@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { MarketSearchResult } from '../../../domain/market';
 import { MAX_SEARCH_TERM_LENGTH, parseSearchTerm } from '../../../domain/plan/search-term';
 import { selectAccountKey } from '../../../state/app-state';
@@ -15,6 +15,16 @@ export function MarketSearchScreen({ navigation }: ScreenProps<'MarketSearch'>) 
   const accountKey = useAppState(selectAccountKey);
   const [typedText, setTypedText] = useState('');
   const searchTerm = parseSearchTerm(typedText);
+  const selectMarket = useCallback(
+    ({ epic, name, expiry }: MarketSearchResult) => {
+      if (accountKey === null) return;
+      navigation.popTo('Tabs', {
+        screen: 'Plan',
+        params: { accountKey, market: { epic, name, expiry } },
+      });
+    },
+    [navigation, accountKey],
+  );
 
   const searchField = (
     <TextField
@@ -41,11 +51,6 @@ export function MarketSearchScreen({ navigation }: ScreenProps<'MarketSearch'>) 
     );
   }
 
-  const selectMarket = ({ epic, name, expiry }: MarketSearchResult) =>
-    navigation.popTo('Tabs', {
-      screen: 'Plan',
-      params: { accountKey, market: { epic, name, expiry } },
-    });
   return (
     <MarketList
       key={accountKey}

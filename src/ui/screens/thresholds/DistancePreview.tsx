@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { calculateAccountDistances } from '../../../domain/risk/account-distance';
 import type { AccountRisk } from '../../../domain/risk/account-risk';
@@ -7,6 +7,7 @@ import { formatAccountDistance } from '../../../format/distance-text';
 import { formatCount } from '../../../format/text';
 import { ChangeRow } from '../../components/ChangeRow';
 import { SectionHeader } from '../../components/SectionHeader';
+import { areThresholdsEqual } from './thresholds-form';
 
 const ROWS = [
   { threshold: 'marginCall', label: 'To a margin call' },
@@ -21,15 +22,16 @@ function formatSubtitle({ distances, leftOut }: AccountRisk): string {
   return `If all your markets move against you.${leftOutText}`;
 }
 
-export function DistancePreview({
-  risk,
-  marginCallPercent,
-  closeOutPercent,
-}: { risk: AccountRisk } & Thresholds) {
-  const distances = useMemo(
-    () => calculateAccountDistances(risk.model, { marginCallPercent, closeOutPercent }),
-    [risk.model, marginCallPercent, closeOutPercent],
-  );
+export function DistancePreview({ risk, ...typed }: { risk: AccountRisk } & Thresholds) {
+  // The distances follow at a lower priority, so that solving them cannot delay a keystroke.
+  const marginCallPercent = useDeferredValue(typed.marginCallPercent);
+  const closeOutPercent = useDeferredValue(typed.closeOutPercent);
+  const distances = useMemo(() => {
+    const thresholds = { marginCallPercent, closeOutPercent };
+    return areThresholdsEqual(thresholds, risk.thresholds)
+      ? risk.distances
+      : calculateAccountDistances(risk.model, thresholds);
+  }, [risk, marginCallPercent, closeOutPercent]);
   return (
     <View>
       <SectionHeader title="Your distances" subtitle={formatSubtitle(risk)} />
