@@ -1,75 +1,40 @@
+import type { AccountAssessment, PositionAssessment } from './account-assessment';
 import { findChecks, type Check } from './checks';
 import { indexBy } from './collections';
-import { getFundingRateKey, type FundingRate } from './costs/funding-rate';
-import { calculateHoldingCost, type HoldingCost } from './costs/holding-cost';
 import type { Cover } from './cover/cover';
 import { valueCover, type CoverValuation } from './cover/cover-valuation';
 import { findDetachedCovers, type DetachedCover } from './cover/detached-covers';
 import { calculateFreeFunds, type FreeFunds } from './cover/free-funds';
-import { getKnownValues } from './figure';
-import { createMoney, sumMoney, type Money } from './money';
+import { createMoney } from './money';
 import type { Plan } from './plan/plan';
-import type { AccountRisk } from './risk/account-risk';
-import type { PositionRisk } from './risk/position-risk';
-import type { AccountValuation } from './valuation/account-valuation';
-import type { PositionValuation } from './valuation/position-valuation';
 
-export interface PositionSummary {
-  dealId: string;
-  valuation: PositionValuation;
-  risk: PositionRisk;
+export interface PositionSummary extends PositionAssessment {
   cover: CoverValuation | null;
-  cost: HoldingCost;
 }
 
 /** Every figure of one account. Screens, alerts and widgets all read this. */
-export interface AccountSummary {
-  valuation: AccountValuation;
-  risk: AccountRisk;
+export interface AccountSummary extends AccountAssessment {
   funds: FreeFunds;
   /** Nearest to close-out first. */
   positions: PositionSummary[];
   positionByDealId: ReadonlyMap<string, PositionSummary>;
   detachedCovers: DetachedCover[];
-  /** The sum of the known notionals. It is incomplete if a position is not linear or not valued. */
-  exposure: { amount: Money; isComplete: boolean };
   checks: Check[];
 }
 
-function sumExposure({ account, positions, unreadablePositionCount }: AccountValuation) {
-  const linearPositions = positions.filter(({ terms }) => terms.isLinear);
-  const notionals = getKnownValues(linearPositions.map(({ notional }) => notional));
-  return {
-    amount: sumMoney(notionals, account.currency),
-    isComplete: notionals.length === positions.length && unreadablePositionCount === 0,
-  };
-}
-
 export function calculateAccountSummary(
-  valuation: AccountValuation,
-  risk: AccountRisk,
+  assessment: AccountAssessment,
   covers: readonly Cover[],
-  fundingRates: readonly FundingRate[],
   plans: readonly Plan[],
 ): AccountSummary {
-  const { currency } = valuation.account;
+  const { valuation } = assessment;
   const coverByDealId = indexBy(covers, (cover) => cover.dealId);
-  const rateByKey = indexBy(fundingRates, getFundingRateKey);
-
-  const valuationByDealId = indexBy(valuation.positions, ({ position }) => position.dealId);
-  const positions = risk.positions.flatMap((positionRisk): PositionSummary | [] => {
-    const position = valuationByDealId.get(positionRisk.dealId);
-    if (!position) return [];
-    const { dealId, instrument, direction } = position.position;
-    const cover = coverByDealId.get(dealId);
-    const rate = rateByKey.get(getFundingRateKey({ epic: instrument.epic, direction }));
-    return {
-      dealId,
-      valuation: position,
-      risk: positionRisk,
-      cover: cover ? valueCover(position, createMoney(cover.amount, currency)) : null,
-      cost: calculateHoldingCost(position, rate),
-    };
+  const positions = assessment.positions.map((position): PositionSummary => {
+    const amount = coverByDealId.get(position.dealId)?.amount;
+    const cover = amount
+      ? valueCover(position.valuation, createMoney(amount, valuation.account.currency))
+      : null;
+    return { ...position, cover };
   });
   const positionByDealId = indexBy(positions, (position) => position.dealId);
   const detachedCovers = findDetachedCovers(valuation, positionByDealId, covers);
@@ -80,13 +45,11 @@ export function calculateAccountSummary(
   ]);
 
   return {
-    valuation,
-    risk,
+    ...assessment,
     funds,
     positions,
     positionByDealId,
     detachedCovers,
-    exposure: sumExposure(valuation),
     checks: findChecks({ valuation, funds, positions, detachedCovers, coverByDealId, plans }),
   };
 }

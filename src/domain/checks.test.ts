@@ -8,8 +8,8 @@ import {
   serializeMoney,
 } from '../../test/builders/domain';
 import { buildPlan } from '../../test/builders/plan';
+import { assessAccount } from './account-assessment';
 import { calculateAccountSummary } from './account-summary';
-import { calculateAccountRisk } from './risk/account-risk';
 import { IG_THRESHOLDS } from './settings';
 
 const FUNDING_RATE = {
@@ -28,8 +28,8 @@ function summarize({
   ...snapshot
 } = {}) {
   const valuation = buildValuation(snapshot);
-  const risk = calculateAccountRisk(valuation, IG_THRESHOLDS);
-  return calculateAccountSummary(valuation, risk, covers, fundingRates, plans);
+  const assessment = assessAccount(valuation, IG_THRESHOLDS, fundingRates);
+  return calculateAccountSummary(assessment, covers, plans);
 }
 
 const listKinds = (input) => summarize(input).checks.map((check) => check.kind);

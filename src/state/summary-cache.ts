@@ -1,6 +1,6 @@
 import memoizeOne from 'memoize-one';
+import { assessAccount } from '../domain/account-assessment';
 import { calculateAccountSummary, type AccountSummary } from '../domain/account-summary';
-import { calculateAccountRisk } from '../domain/risk/account-risk';
 import type { AccountData } from '../domain/stored-data';
 import { valueAccount, type AccountValuation } from '../domain/valuation/account-valuation';
 import type { FxRates } from '../domain/valuation/exchange-rate';
@@ -13,7 +13,7 @@ export interface SummaryCache {
 /** Recalculates only the stages whose inputs changed, so a cover edit solves no distances. */
 export function createSummaryCache(fxRates: FxRates): SummaryCache {
   const valueAccountOnce = memoizeOne(valueAccount);
-  const calculateRiskOnce = memoizeOne(calculateAccountRisk);
+  const assessAccountOnce = memoizeOne(assessAccount);
   const calculateSummaryOnce = memoizeOne(calculateAccountSummary);
 
   function getValuation({ snapshot, typedPrices }: AccountData) {
@@ -23,8 +23,8 @@ export function createSummaryCache(fxRates: FxRates): SummaryCache {
   function getSummary(data: AccountData) {
     const valuation = getValuation(data);
     if (!valuation) return null;
-    const risk = calculateRiskOnce(valuation, data.thresholds);
-    return calculateSummaryOnce(valuation, risk, data.covers, data.fundingRates, data.plans);
+    const assessment = assessAccountOnce(valuation, data.thresholds, data.fundingRates);
+    return calculateSummaryOnce(assessment, data.covers, data.plans);
   }
 
   return { getValuation, getSummary };

@@ -1,5 +1,5 @@
+import { assessAccount } from '../../src/domain/account-assessment';
 import { calculateAccountSummary } from '../../src/domain/account-summary';
-import { calculateAccountRisk } from '../../src/domain/risk/account-risk';
 import { IG_THRESHOLDS } from '../../src/domain/settings';
 import { buildCover, buildValuation } from './domain';
 
@@ -7,10 +7,8 @@ import { buildCover, buildValuation } from './domain';
 export function buildSummary({ covers = {}, ...snapshotOverrides } = {}) {
   const valuation = buildValuation(snapshotOverrides);
   return calculateAccountSummary(
-    valuation,
-    calculateAccountRisk(valuation, IG_THRESHOLDS),
+    assessAccount(valuation, IG_THRESHOLDS, []),
     Object.entries(covers).map(([dealId, amount]) => buildCover({ dealId, amount })),
-    [],
     [],
   );
 }

@@ -1,5 +1,5 @@
+import { assessAccount } from '../../src/domain/account-assessment';
 import { calculateAccountSummary } from '../../src/domain/account-summary';
-import { calculateAccountRisk } from '../../src/domain/risk/account-risk';
 import { IG_THRESHOLDS } from '../../src/domain/settings';
 import { buildWidgetSnapshot } from '../../src/format/widget-snapshot';
 import { buildCover, buildFunds, buildInstrument, buildPosition, buildValuation } from './domain';
@@ -10,8 +10,7 @@ export const SYNCED_AT = new Date(2027, 0, 11, 14, 30).getTime();
 /** By default: equity 1,750.99, margin 500 and one long with a notional of 10,000. */
 export function buildConnectedSnapshot({ covers = [], environment = 'live', ...overrides } = {}) {
   const valuation = buildValuation({ funds: buildFunds({ balance: 1750.99 }), ...overrides });
-  const risk = calculateAccountRisk(valuation, IG_THRESHOLDS);
-  const summary = calculateAccountSummary(valuation, risk, covers, [], []);
+  const summary = calculateAccountSummary(assessAccount(valuation, IG_THRESHOLDS, []), covers, []);
   return buildWidgetSnapshot({ summary, syncedAt: SYNCED_AT, environment });
 }
 

@@ -1,7 +1,9 @@
 import type { OrderValuation } from './order-valuation';
 
 function getSortKey({ margin, distance }: OrderValuation): number {
-  return margin.isKnown && distance.isKnown ? Math.abs(distance.value.percent) : -1;
+  return margin.isKnown && distance.isKnown
+    ? Math.abs(distance.value.percent ?? Number.MAX_VALUE)
+    : -1;
 }
 
 /** Sorts orders with an unknown margin or distance first, then the nearest to opening. */

@@ -14,7 +14,8 @@ import { getOpeningPrice } from './price';
 /** From the market to the order level. Both values are negative when the level is below it. */
 export interface OrderDistance {
   points: Decimal;
-  percent: number;
+  /** Null for an option that is quoted at 0. */
+  percent: number | null;
 }
 
 export interface OrderValuation {
@@ -33,10 +34,10 @@ function calculateGuaranteedStopProfitLoss(order: WorkingOrder, terms: DealTerms
 
 function calculateDistance(order: WorkingOrder, terms: DealTerms): Figure<OrderDistance> {
   const price = getOpeningPrice(order);
-  if (!price || price.isZero()) return createUnknown('priceUnavailable');
+  if (!price) return createUnknown('priceUnavailable');
   return createKnown({
     points: calculatePoints(terms, price, terms.level),
-    percent: (terms.level.minus(price).toNumber() / price.toNumber()) * 100,
+    percent: price.isZero() ? null : (terms.level.minus(price).toNumber() / price.toNumber()) * 100,
   });
 }
 

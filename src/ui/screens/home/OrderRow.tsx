@@ -1,5 +1,5 @@
 import type { AccountType } from '../../../domain/account';
-import type { OrderValuation } from '../../../domain/valuation/order-valuation';
+import type { OrderDistance, OrderValuation } from '../../../domain/valuation/order-valuation';
 import { formatDeal } from '../../../format/deals';
 import { formatMoney } from '../../../format/money';
 import { formatPoints, formatPrice } from '../../../format/prices';
@@ -13,6 +13,12 @@ interface OrderRowProps {
   accountType: AccountType;
 }
 
+function formatOrderDistance({ points, percent }: OrderDistance): string {
+  return percent === null
+    ? formatPoints(points)
+    : `${formatPoints(points)} · ${formatDistance(percent)}`;
+}
+
 export function OrderRow({ valuation, accountType }: OrderRowProps) {
   const { order, terms, margin, distance } = valuation;
   const reason = margin.isKnown ? undefined : formatUnknownReason(margin.reason);
@@ -24,7 +30,7 @@ export function OrderRow({ valuation, accountType }: OrderRowProps) {
       valueTone={margin.isKnown ? 'text' : 'muted'}
       valueDetail={
         distance.isKnown
-          ? `${formatPoints(distance.value.points)} · ${formatDistance(distance.value.percent)}`
+          ? formatOrderDistance(distance.value)
           : formatUnknownReason(distance.reason)
       }
       spokenDetail={reason}
