@@ -1,4 +1,3 @@
-import { dequal } from 'dequal';
 import type { AccountKey } from '../domain/account';
 import {
   findAlerts,
@@ -7,15 +6,12 @@ import {
   selectThrottledTimes,
   type Alert,
 } from '../domain/alerts';
-import { upsertBy } from '../domain/collections';
-import type { MarketDetails } from '../domain/market';
-import { getAccountData, replaceAccountData, type AccountSnapshot } from '../domain/stored-data';
+import { getAccountData, type AccountSnapshot } from '../domain/stored-data';
 import { formatAlertGroup } from '../format/alert-text';
 import type { AlertTarget } from '../services';
 import { selectAccountKey } from './app-state';
 import { commitData, type AppStore } from './app-store';
-
-const getEpic = (details: MarketDetails) => details.instrument.epic;
+import { getPreviousDetails, recordSupersededDetails } from './superseded-details';
 
 function getAlertTarget(alert: Alert): AlertTarget {
   const isAccountAlert = alert.kind === 'nearCloseOut' && alert.scope === 'account';
@@ -35,38 +31,6 @@ function recordShownAlerts(app: AppStore, throttleKeys: string[]): Promise<void>
   );
 }
 
-function hasRateAlert(alerts: readonly Alert[], details: MarketDetails): boolean {
-  return alerts.some(
-    (alert) =>
-      alert.kind === 'marginRateChange' &&
-      alert.position.valuation.position.instrument.epic === getEpic(details),
-  );
-}
-
-/**
- * A tier change happens once, unlike the other alerts' conditions. The earlier tiers are therefore
- * kept while its alert is throttled or has failed, and while the current tiers are unknown.
- */
-function recordSupersededDetails(
-  app: AppStore,
-  accountKey: AccountKey,
-  previousDetails: readonly MarketDetails[],
-  isUnannounced: (details: MarketDetails) => boolean,
-): Promise<void> {
-  return commitData(app, (data) => {
-    const account = getAccountData(data, accountKey);
-    if (!account.snapshot) return data;
-    const epicsWithoutTiers = account.snapshot.marketDetails
-      .filter(({ marginBands }) => marginBands.length === 0)
-      .map(getEpic);
-    const supersededDetails = previousDetails
-      .filter(({ marginBands }) => marginBands.length > 0)
-      .filter((details) => isUnannounced(details) || epicsWithoutTiers.includes(getEpic(details)));
-    if (dequal(supersededDetails, account.supersededDetails)) return data;
-    return replaceAccountData(data, accountKey, { ...account, supersededDetails });
-  });
-}
-
 /** Shows one notification for each kind of alert that the new figures raise, unless throttled. */
 export async function showAlerts(
   app: AppStore,
@@ -81,12 +45,7 @@ export async function showAlerts(
   const { summary, data } = state;
   if (!summary || !data.connection || selectAccountKey(state) !== accountKey) return;
 
-  const { supersededDetails } = getAccountData(data, accountKey);
-  const previousDetails = upsertBy(
-    previousSnapshot?.marketDetails ?? [],
-    supersededDetails,
-    getEpic,
-  );
+  const previousDetails = getPreviousDetails(getAccountData(data, accountKey), previousSnapshot);
   const alerts = findAlerts(summary, previousDetails, data.settings);
   const throttledTimes = selectThrottledTimes(data.alertTimes, clock.getTime());
   const dueAlerts = alerts.filter(
@@ -103,8 +62,6 @@ export async function showAlerts(
       await recordShownAlerts(app, throttleKeys);
     }
   } finally {
-    const isUnannounced = (details: MarketDetails) =>
-      hasRateAlert(alerts, details) && !hasRateAlert(shownAlerts, details);
-    await recordSupersededDetails(app, accountKey, previousDetails, isUnannounced);
+    await recordSupersededDetails(app, accountKey, previousDetails, { alerts, shownAlerts });
   }
 }

@@ -11,7 +11,7 @@ const failSync = (message, recovery = 'timer', options = {}) => ({
 const refuseSignIn = (message, recovery = 'refresh') =>
   failSync(message, recovery, { needsSignIn: true });
 /** A fault that leaves the account's figures current. */
-const tolerate = (message = null, options = {}) => ({
+const tolerateFault = (message = null, options = {}) => ({
   message,
   recovery: 'timer',
   isStale: false,
@@ -38,25 +38,25 @@ export const EXPECTED_BY_FAULT = {
   'forbidden-without-code': RATE_LIMITED,
   'truncated-body': failSync(UNREADABLE),
   'truncated-json': failSync(UNREADABLE),
-  'caching-proxy': tolerate(),
-  'sign-in-rejects-old-tokens': tolerate(null, { needsSignIn: true }),
+  'caching-proxy': tolerateFault(),
+  'sign-in-rejects-old-tokens': tolerateFault(null, { needsSignIn: true }),
   'share-dealing-default': refuseSignIn('Your default IG account is for share dealing'),
   'missing-token-headers': refuseSignIn(UNREADABLE, 'timer'),
 
-  'malformed-row': tolerate(UNREADABLE_ROW_CHECK),
-  'row-without-deal-id': tolerate(UNREADABLE_ROW_CHECK),
-  'malformed-order-row': tolerate(UNREADABLE_ROW_CHECK),
-  'null-market': tolerate(UNREADABLE_ROW_CHECK),
+  'malformed-row': tolerateFault(UNREADABLE_ROW_CHECK),
+  'row-without-deal-id': tolerateFault(UNREADABLE_ROW_CHECK),
+  'malformed-order-row': tolerateFault(UNREADABLE_ROW_CHECK),
+  'null-market': tolerateFault(UNREADABLE_ROW_CHECK),
   'null-balance': failSync(UNREADABLE),
-  'null-instrument-fields': tolerate(),
-  'foreign-transaction': tolerate(),
-  'unknown-epic-fails-batch': tolerate(),
+  'null-instrument-fields': tolerateFault(),
+  'foreign-transaction': tolerateFault(),
+  'unknown-epic-fails-batch': tolerateFault(),
 
   'invalid-identifier': refuseSignIn('IG didn’t accept the username', 'reconnect'),
   'encryption-required': refuseSignIn('Your IG region isn’t supported', 'reconnect'),
   'api-key-missing': BAD_KEY,
   'invalid-input': failSync('IG refused the request'),
-  'invalid-date-range': tolerate(`${CHARGES_PREFIX}IG refused the request`),
+  'invalid-date-range': tolerateFault(`${CHARGES_PREFIX}IG refused the request`),
 
   'client-token-invalid': EXPIRED,
   'client-token-missing': EXPIRED,
@@ -94,10 +94,10 @@ export const EXPECTED_BY_FAULT = {
   'api-key-restricted': DISABLED_KEY,
   'endpoint-unavailable': DISABLED_KEY,
 
-  'epic-not-found': tolerate(),
-  'invalid-url': tolerate(),
-  'too-many-epics': tolerate(),
-  'switch-to-active-account': tolerate(null, { needsLostSwitch: true }),
+  'epic-not-found': tolerateFault(),
+  'invalid-url': tolerateFault(),
+  'too-many-epics': tolerateFault(),
+  'switch-to-active-account': tolerateFault(null, { needsLostSwitch: true }),
   'system-error': failSync(SERVER_ERROR),
   'session-timeout': failSync(SERVER_ERROR),
   'authentication-timeout': failSync(SERVER_ERROR),

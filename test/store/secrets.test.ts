@@ -13,7 +13,7 @@ import { getState, resumeAfter, switchAndSync } from '../harness/store-helpers';
 const { username, password, apiKey } = STAND_IN_CREDENTIALS.live;
 const CONSOLE_METHODS = ['log', 'info', 'warn', 'error', 'debug'];
 
-const serialize = (value) =>
+const serializeValue = (value) =>
   inspect(value, { depth: null, showHidden: true, maxArrayLength: null, maxStringLength: null });
 
 /** Includes SQLite's journal files. */
@@ -64,11 +64,11 @@ beforeAll(async () => {
   tokens = listSentTokens(fetchSpy);
   Object.assign(textByOutput, {
     'the database file': readDatabaseBytes(store.databasePath),
-    'the console': serialize(consoleSpies.map((spy) => spy.mock.calls)),
-    'the state': serialize(getState(store.app)),
-    'the widget snapshot': serialize(store.device.state.widgetSnapshot),
+    'the console': serializeValue(consoleSpies.map((spy) => spy.mock.calls)),
+    'the state': serializeValue(getState(store.app)),
+    'the widget snapshot': serializeValue(store.device.state.widgetSnapshot),
     'the backup': store.device.state.sharedFile.text,
-    'an error': serialize(failures),
+    'an error': serializeValue(failures),
   });
   jest.restoreAllMocks();
 });
