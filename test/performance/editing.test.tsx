@@ -48,19 +48,19 @@ async function openNearCloseOut() {
 const openRoute = (routeName, params) => () => navigateTo(routeName, params);
 const openScenario = openRoute('ScenarioEditor', { scenario: SCENARIO });
 
-/** Each entry is the editor's component, how to open it, a field's label and two texts. */
+/** Each entry is the editor's components, how to open it, a field's label and two texts. */
 const FIELDS = [
   ['PositionDetail', openPosition, 'Cover', '1', '15'],
   ['PositionDetail', openPosition, 'Funding rate a year', '6', '6.5'],
   ['BulkCoverEditor', openRoute('SetAllCover'), 'Cover', '1', '12'],
   ['PlanEditor', openPlan, 'Amount', '100', '1000'],
   ['MarketPanel', openRoute('StressTest'), 'Move', '-1', '-15'],
-  ['ThresholdsEditor', openRoute('Thresholds'), 'Margin call', '110', '110.5'],
+  ['ThresholdsEditor DistancePreview', openRoute('Thresholds'), 'Margin call', '110', '110.5'],
   ['RateRow', openRoute('FundingRates'), /^Commodity \d+ · (Buy|Sell)/, '6', '6.5'],
   ['TextField', openScenario, 'Name', 'Dips', 'Dips 2'],
   ['MoveField ScenarioPreview', openScenario, 'USD', '-1', '-15'],
   ['PercentEditor', openNearCloseOut, 'Warn within', '1', '12'],
-  ['MarketSearchScreen', openRoute('MarketSearch'), 'Search markets', 'In', 'Ind'],
+  ['MarketSearchScreen MarketList', openRoute('MarketSearch'), 'Search markets', 'In', 'Ind'],
   ['CredentialField', openRoute('Connect'), 'Username', 'a', 'ab'],
   ['PositionDetail', openUnpricedPosition, 'Your price', '100', '1000'],
 ];

@@ -1,11 +1,15 @@
 // React reports each commit to the DevTools hook, so the app needs no instrumentation. It reads the
 // hook once as it loads, so a test file must import this module first.
+import { setTimeout as delay } from 'node:timers/promises';
 
 /** The fiber flag that React sets when it calls a component, and that DevTools also reads. */
 const PERFORMED_WORK_FLAG = 1;
 
-/** FlashList renders again after it measures, and the tab view on a timer after a tab change. */
-const SELF_UPDATING_LIBRARY_NAMES = ['ViewHolderCollection', 'BottomTabView'];
+/** FlashList renders its cells again after it has measured them. */
+const LIST_CELLS_NAME = 'ViewHolderCollection';
+
+/** Longer than the timer on which the tab navigator renders after a tab change. */
+const IDLE_DURATION_MS = 60;
 
 let recording = null;
 let isHookInstalled = false;
@@ -35,18 +39,26 @@ globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
   onCommitFiberRoot: (_rendererId, root) => recording && recordSubtree(root.current, false),
 };
 
+async function recordCommits(action) {
+  const currentRecording = { names: [], rootNames: new Set() };
+  recording = currentRecording;
+  await action();
+  recording = null;
+  return currentRecording;
+}
+
+async function waitUntilRendersEnd() {
+  const { names } = await recordCommits(() => delay(IDLE_DURATION_MS));
+  if (names.length > 0) await waitUntilRendersEnd();
+}
+
 /**
  * Runs `action` and returns the committed renders, library components included. `names` has one
  * entry for each render, and `rootNames` lists the outermost named components that rendered.
  */
 export async function recordRenders(action) {
   if (!isHookInstalled) throw new Error('Import render-recorder before React Native loads.');
-  recording = { names: [], rootNames: new Set() };
-  await action();
-  const { names, rootNames } = recording;
-  recording = null;
-  return {
-    names,
-    rootNames: [...rootNames].filter((name) => !SELF_UPDATING_LIBRARY_NAMES.includes(name)),
-  };
+  await waitUntilRendersEnd();
+  const { names, rootNames } = await recordCommits(action);
+  return { names, rootNames: [...rootNames].filter((name) => name !== LIST_CELLS_NAME) };
 }

@@ -4,6 +4,8 @@ import { formatMoney } from '../../src/format/money';
 import { advanceClock, openTab } from '../harness/render-app';
 import { navigateTo, POSITION_COUNTS, renderGeneratedApp, syncAccount } from './generated-app';
 
+const TAB_SCREEN_NAMES = ['HomeScreen', 'PositionsScreen', 'PlanScreen', 'AccountScreen'];
+
 const countName = (names, expectedName) => names.filter((name) => name === expectedName).length;
 
 /** A tab mounts on its first visit, and stays mounted. */
@@ -41,14 +43,14 @@ describe.each(POSITION_COUNTS)('with %d positions', (positionCount) => {
 test('a tick of the clock renders nothing', async () => {
   const environment = await renderEveryTab(200);
   await navigateTo('Position', { dealId: environment.dealId });
-  const { rootNames } = await recordRenders(() => advanceClock(environment, 1000));
-  expect(rootNames).toEqual([]);
+  const { names } = await recordRenders(() => advanceClock(environment, 1000));
+  expect(names).toEqual([]);
 });
 
 test('a price move renders no hidden tab', async () => {
   const environment = await renderEveryTab(200);
-  const { rootNames } = await recordRenders(() => syncPriceMove(environment, 1));
-  expect(rootNames.filter((name) => name.endsWith('Screen'))).toEqual(['PositionsScreen']);
+  const { names } = await recordRenders(() => syncPriceMove(environment, 1));
+  expect(TAB_SCREEN_NAMES.filter((name) => names.includes(name))).toEqual(['PositionsScreen']);
 });
 
 describe('after a price move', () => {
