@@ -35,7 +35,8 @@ const createPlatformProject = (platform, testMatch) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also compiles the modules that load lazily.
+  testTimeout: 180_000,
   projects: [
     nodeProject,
     createPlatformProject('ios', ['**/*.test.ts', '**/*.test.tsx', `!${ANDROID_WIDGET_TEST_GLOB}`]),
