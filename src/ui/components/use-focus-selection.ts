@@ -7,15 +7,15 @@ import { Platform, type TextInputProps } from 'react-native';
  */
 export function useFocusSelection(text: string) {
   const [selectedText, setSelectedText] = useState<string | null>(null);
-  const hasDigit = /\d/.test(text);
+  const isSignOnly = /^[-−+]$/.test(text);
 
   const selectionProps: TextInputProps = {
     // Android applies this again at the first layout after focus. The field widens as it is typed
     // in, so the next digit would replace those before it.
-    selectTextOnFocus: hasDigit && Platform.OS !== 'android',
+    selectTextOnFocus: !isSignOnly && Platform.OS !== 'android',
     // iOS needs `selection` too: it applies `selectTextOnFocus` to `focus()`, and not to a tap.
     ...(selectedText === text && {
-      selection: { start: hasDigit ? 0 : text.length, end: text.length },
+      selection: { start: isSignOnly ? text.length : 0, end: text.length },
       onSelectionChange: () => setSelectedText(null),
     }),
   };
