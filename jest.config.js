@@ -1,3 +1,6 @@
+// Tests expect dates and times as they are shown in UTC. Workers inherit this variable.
+process.env.TZ = 'UTC';
+
 const BABEL_PATTERN = '\\.[jt]sx?$';
 
 const sharedOptions = {
