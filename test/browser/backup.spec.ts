@@ -8,8 +8,6 @@ async function restoreFile(preview, filePath) {
   await preview.waitForText('Backup restored');
 }
 
-const goBack = ({ page }) => page.getByLabel(/back$/i).filter({ visible: true }).first().click();
-
 test('a downloaded backup restores the covers after an erase', async ({ preview }) => {
   const { page, press } = preview;
   await preview.connect({ fixture: 'one-long' });
@@ -20,7 +18,7 @@ test('a downloaded backup restores the covers after an erase', async ({ preview 
   await press('Make a backup');
   const backupPath = await (await download).path();
 
-  await goBack(preview);
+  await preview.goBack();
   await press('Erase all data');
   await press(/^Erase$/);
   await preview.waitForText('All data erased');

@@ -43,6 +43,7 @@ function createPreview(page, standIn) {
     await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
   }
 
+  const goBack = () => page.getByLabel(/back$/i).filter({ visible: true }).first().click();
   const openTab = (name) => page.getByLabel(`${name} tab`).click();
 
   return {
@@ -56,6 +57,7 @@ function createPreview(page, standIn) {
     connect,
     openExample,
     refresh,
+    goBack,
     openTab,
   };
 }
