@@ -7,11 +7,11 @@ import { getMaxFontScale, typography } from '../../theme/typography';
 import { FieldFrame } from './FieldFrame';
 import { IsInFieldGroupContext } from './FieldGroup';
 import { FieldMessage, type FieldMessageProps } from './FieldMessage';
-import { removeMisplacedSeparators } from './group-separators';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useFieldInput, type FieldInputProps } from './use-field-input';
 import { useFocusSelection } from './use-focus-selection';
+import { useGroupedText } from './use-grouped-text';
 
 interface NumberFieldProps extends FieldInputProps, FieldMessageProps {
   value: string;
@@ -23,6 +23,8 @@ interface NumberFieldProps extends FieldInputProps, FieldMessageProps {
   size?: 'compact' | 'large';
   /** Adds a ± button, because the iOS decimal keypad has no minus key. */
   isSigned?: boolean;
+  /** The app can write `value` with group separators. The default is true for an amount. */
+  isGrouped?: boolean;
   /** Marks the field whose `error` the enclosing `FieldGroup` shows. */
   isInvalid?: boolean;
 }
@@ -42,6 +44,7 @@ export function NumberField({
   suffix = '',
   size = 'compact',
   isSigned = false,
+  isGrouped = prefix !== '',
   isInvalid = false,
   error,
   hint,
@@ -51,6 +54,7 @@ export function NumberField({
   const { width: windowWidth } = useWindowDimensions();
   const { label, value, onChangeText, placeholder = '0' } = fieldProps;
   const { selectionProps, selectText } = useFocusSelection(value);
+  const resolveGroupedEdit = useGroupedText(value);
   const variant =
     size === 'large' && value.length <= MAX_LARGE_TEXT_LENGTH ? 'largeField' : 'field';
   const { fontFamily, fontSize, letterSpacing } = typography[variant];
@@ -61,8 +65,7 @@ export function NumberField({
   const visibleSuffix = value.includes(suffix) ? '' : suffix;
 
   function changeText(text: string) {
-    // Only an amount has a prefix. In a price or a percentage, "1,172" can be a decimal.
-    onChangeText(prefix ? removeMisplacedSeparators(value, text) : text);
+    onChangeText(isGrouped ? resolveGroupedEdit(text) : text);
   }
 
   return (
@@ -110,7 +113,7 @@ export function NumberField({
                 label={`Change the sign of ${label}`}
                 color="accent"
                 isAtRightEdge
-                onPress={() => onChangeText(toggleSign(value))}
+                onPress={() => changeText(toggleSign(value))}
               />
             )}
           </View>

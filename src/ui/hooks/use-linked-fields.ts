@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { removeMisplacedSeparators } from '../components/group-separators';
+import { useCallback, useState } from 'react';
 
 export interface FieldText<Field extends string> {
   field: Field;
@@ -21,10 +20,10 @@ export function useLinkedFields<Field extends string>(
   const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
 
   /** Also for a preset or a slider. Null discards the typed text. */
-  function setSource(nextSource: FieldText<Field> | null): void {
+  const setSource = useCallback((nextSource: FieldText<Field> | null) => {
     setSourceState(nextSource);
     setTextAtFocus(null);
-  }
+  }, []);
 
   function getText(field: Field, derivedText: string): string {
     if (source?.field === field) return source.text;
@@ -34,12 +33,10 @@ export function useLinkedFields<Field extends string>(
 
   /** Returns `NumberField` props. `derivedText` has no unit, and is unused for the source field. */
   function getFieldProps(field: Field, derivedText: string) {
-    const value = getText(field, derivedText);
-    const isDerived = source?.field !== field;
     return {
-      value,
-      onChangeText: (text: string) =>
-        setSource({ field, text: isDerived ? removeMisplacedSeparators(value, text) : text }),
+      value: getText(field, derivedText),
+      isGrouped: true,
+      onChangeText: (text: string) => setSource({ field, text }),
       onFocus: () => {
         setFocusedField(field);
         setTextAtFocus(derivedText);
