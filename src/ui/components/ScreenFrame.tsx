@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, spacing } from '../../theme/layout';
 import { useColors } from '../../theme/use-colors';
 import { FooterHeightContext } from './ScreenScrollView';
+import { useToastClearance } from './ToastProvider';
 
 export interface ScreenOptions {
   /** `tab` has a tab bar below it, `stack` a navigation header above it, and `full` neither. */
@@ -45,6 +46,7 @@ export function ScreenFrame({
   const [footerHeight, setFooterHeight] = useState(0);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const bottomInset = kind === 'tab' ? 0 : insets.bottom;
+  useToastClearance(footer ? footerHeight + tabBarHeight : 0);
 
   const refreshControl = onRefresh && (
     <RefreshControl

@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,12 +16,28 @@ import { Toast, type ToastProps } from './Toast';
 
 type ShowToast = (toast: ToastProps) => void;
 
+interface Clearance {
+  height: number;
+}
+
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 10_000;
-/** Clears the tab bar, and a footer with one button and a line of links. */
-const BOTTOM_CLEARANCE = 112;
+/** Clears the tab bar. */
+const MIN_CLEARANCE = 72;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const SetClearancesContext = createContext<Dispatch<SetStateAction<Clearance[]>> | null>(null);
+
+/** Keeps toasts at least `height` above the bottom safe area while the caller is mounted. */
+export function useToastClearance(height: number): void {
+  const setClearances = useContext(SetClearancesContext);
+  useEffect(() => {
+    if (!setClearances || height <= MIN_CLEARANCE) return undefined;
+    const clearance = { height };
+    setClearances((clearances) => [...clearances, clearance]);
+    return () => setClearances((clearances) => clearances.filter((other) => other !== clearance));
+  }, [setClearances, height]);
+}
 
 export function useShowToast(): ShowToast {
   const showToast = useContext(ToastContext);
@@ -25,6 +49,8 @@ export function useShowToast(): ShowToast {
 export function ToastProvider({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const [toast, setToast] = useState<ToastProps | null>(null);
+  const [clearances, setClearances] = useState<Clearance[]>([]);
+  const clearanceHeight = Math.max(MIN_CLEARANCE, ...clearances.map(({ height }) => height));
 
   useEffect(() => {
     if (!toast) return;
@@ -44,11 +70,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={setToast}>
       <View style={styles.container}>
-        {children}
+        <SetClearancesContext value={setClearances}>{children}</SetClearancesContext>
         {toast && (
           <KeyboardStickyView
             offset={{ opened: insets.bottom }}
-            style={[styles.overlay, { bottom: insets.bottom + BOTTOM_CLEARANCE }]}
+            style={[styles.overlay, { bottom: insets.bottom + clearanceHeight }]}
           >
             <Toast key={toast.message} message={toast.message} action={dismissingAction} />
           </KeyboardStickyView>
