@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { statusColors, type Status } from '../../theme/colors';
@@ -17,7 +18,11 @@ interface BadgeProps {
   size?: 'small' | 'large';
 }
 
-export function Badge({ label, status = 'neutral', size = 'small' }: BadgeProps) {
+export const Badge = memo(function Badge({
+  label,
+  status = 'neutral',
+  size = 'small',
+}: BadgeProps) {
   const colors = useColors();
   const { tone, fill } = APPEARANCES[status];
   return (
@@ -27,7 +32,7 @@ export function Badge({ label, status = 'neutral', size = 'small' }: BadgeProps)
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

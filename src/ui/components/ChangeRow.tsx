@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { Tone } from '../../theme/colors';
 import { RowFrame } from './RowFrame';
 import { SplitLine } from './SplitLine';
@@ -11,7 +12,12 @@ interface ChangeRowProps {
   afterTone?: Tone;
 }
 
-export function ChangeRow({ label, before, after, afterTone }: ChangeRowProps) {
+export const ChangeRow = memo(function ChangeRow({
+  label,
+  before,
+  after,
+  afterTone,
+}: ChangeRowProps) {
   const isChanged = before !== after;
   return (
     <RowFrame
@@ -30,4 +36,4 @@ export function ChangeRow({ label, before, after, afterTone }: ChangeRowProps) {
       />
     </RowFrame>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme/layout';
@@ -10,7 +11,7 @@ export interface FieldMessageProps {
   hint?: string;
 }
 
-export function FieldMessage({ error, hint }: FieldMessageProps) {
+export const FieldMessage = memo(function FieldMessage({ error, hint }: FieldMessageProps) {
   useAnnouncement(error);
   if (!error && !hint) return null;
   return (
@@ -23,7 +24,7 @@ export function FieldMessage({ error, hint }: FieldMessageProps) {
       {error || hint}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   message: { paddingHorizontal: 14, paddingTop: 6, paddingBottom: spacing.xs },

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../../theme/colors';
@@ -11,11 +12,11 @@ interface IconProps {
 }
 
 /** Decorative: the adjacent text or the parent's label carries the meaning. */
-export function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps) {
+export const Icon = memo(function Icon({ icon: Glyph, color = 'text', size = 20 }: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph color={colors[color]} size={size} strokeWidth={1.9} />
     </View>
   );
-}
+});

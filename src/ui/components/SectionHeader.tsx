@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/layout';
@@ -14,7 +15,12 @@ interface SectionHeaderProps {
   note?: string;
 }
 
-export function SectionHeader({ title, subtitle, action, note }: SectionHeaderProps) {
+export const SectionHeader = memo(function SectionHeader({
+  title,
+  subtitle,
+  action,
+  note,
+}: SectionHeaderProps) {
   const noteText = note && (
     <Text variant="small" tone="muted">
       {note}
@@ -40,7 +46,7 @@ export function SectionHeader({ title, subtitle, action, note }: SectionHeaderPr
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Matches the height of `action`, so that headers with and without one are spaced alike.

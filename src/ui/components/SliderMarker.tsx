@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/layout';
@@ -11,7 +12,11 @@ interface SliderMarkerProps {
   trackInset: number;
 }
 
-export function SliderMarker({ label, fraction, trackInset }: SliderMarkerProps) {
+export const SliderMarker = memo(function SliderMarker({
+  label,
+  fraction,
+  trackInset,
+}: SliderMarkerProps) {
   const colors = useColors();
   return (
     <View style={styles.marker}>
@@ -30,7 +35,7 @@ export function SliderMarker({ label, fraction, trackInset }: SliderMarkerProps)
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   marker: { marginTop: -14, gap: 2, paddingBottom: spacing.xs, pointerEvents: 'none' },

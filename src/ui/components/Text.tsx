@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { Tone } from '../../theme/colors';
@@ -22,7 +23,7 @@ interface TextProps extends NativeTextProps {
 
 const HEADING_VARIANTS: readonly TextVariant[] = ['display', 'title', 'heading'];
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   weight,
@@ -47,7 +48,7 @@ export function Text({
       {...textProps}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },

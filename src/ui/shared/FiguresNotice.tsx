@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/layout';
 import { selectIsStale } from '../../state/app-state';
@@ -10,7 +11,7 @@ import { useRecoveryAction } from '../hooks/use-recovery-action';
 import { useSyncTime } from '../hooks/use-sync-time';
 
 /** Heads every screen with figures except Home. It is empty while live figures are current. */
-export function FiguresNotice() {
+export const FiguresNotice = memo(function FiguresNotice() {
   const isStale = useAppState(selectIsStale);
   const isDemo = useAppState((state) => state.data.connection?.environment === 'demo');
   const syncTime = useSyncTime();
@@ -28,7 +29,7 @@ export function FiguresNotice() {
       {isStale && action && <LinkButton {...action} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
