@@ -26,10 +26,17 @@ export async function captureScreen(page, { colorScheme, width }) {
 
 /**
  * Imitates a system text size of 200%, which react-native-web lacks. As on a phone, hero-size text
- * grows by 40%, and tab labels and widget previews stay as they are.
+ * grows by 40%, a navigation title by 15%, and tab labels and widget previews stay as they are.
  */
 export function enlargeText(page) {
   return page.evaluate(() => {
+    const headers = [...document.querySelectorAll('[aria-label$="back" i]')].map(
+      (backButton) => backButton.parentElement.parentElement,
+    );
+    const getScale = (element, fontSize) => {
+      if (headers.some((header) => header.contains(element))) return 1.15;
+      return fontSize > 28 ? 1.4 : 2;
+    };
     const sizes = [...document.querySelectorAll('[dir=auto], [dir=auto] span, input')]
       .filter((element) => !element.closest('[role=tablist], [role=img][aria-label*=" widget"]'))
       .map((element) => {
@@ -37,7 +44,7 @@ export function enlargeText(page) {
         return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
       });
     for (const { element, fontSize, lineHeight } of sizes) {
-      const scale = fontSize > 28 ? 1.4 : 2;
+      const scale = getScale(element, fontSize);
       element.style.fontSize = `${fontSize * scale}px`;
       if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
     }
