@@ -78,6 +78,11 @@ export function formatMoveEntry(movePercent: number, maxDecimals = 2): string {
   return formatNumber(movePercent, { maxDecimals, hasPlusSign: true }).replace(/,/g, '');
 }
 
+/** Spells out a typed rise, because typing over a fall also replaces its minus sign. */
+export function formatRiseHint(movePercent: number): string | undefined {
+  return movePercent > 0 ? 'A rise. Tap ± for a fall.' : undefined;
+}
+
 export function formatMoveError(error: MoveError): string {
   return error === 'belowMinimum'
     ? 'A price can’t fall by more than 100%.'

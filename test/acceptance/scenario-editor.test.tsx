@@ -1,12 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
+import { pickBackup, restoreBackup, shareBackup } from '../../src/state/backup';
 import { ScenarioEditorScreen } from '../../src/ui/screens/scenario-editor/ScenarioEditorScreen';
-import {
-  press,
-  renderApp,
-  renderConnectedApp,
-  selectRadio,
-  typeInField,
-} from '../harness/render-app';
+import { press, renderApp, renderConnectedApp, typeInField } from '../harness/render-app';
 import { openScenarios } from '../harness/stress-test';
 
 const RESULT_LABEL = 'Margin level in “Dip”, 150%, No margin call';
@@ -46,8 +41,32 @@ test('a saved scenario gives its result after a restart', async () => {
   screen.unmount();
   await renderApp(environment);
   await openScenarios();
-  await selectRadio(/^Dip/);
+  await press(/^Dip/);
   expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+});
+
+test('a saved scenario gives its result on another phone after a restore', async () => {
+  const { app, device } = await buildScenario();
+  await act(() => shareBackup(app));
+  const { text } = device.state.sharedFile;
+  screen.unmount();
+
+  const newPhone = await renderConnectedApp({ fixture: 'one-long' });
+  newPhone.device.state.fileToPick = { sizeBytes: text.length, readText: async () => text };
+  const { backup } = await pickBackup(newPhone.app);
+  await act(() => restoreBackup(newPhone.app, backup));
+  await openScenarios();
+  await press(/^Dip/);
+  expect(await screen.findByLabelText(RESULT_LABEL)).toBeOnTheScreen();
+});
+
+test('discarding a copy returns to the scenario that was copied', async () => {
+  await renderConnectedApp();
+  await openScenarios();
+  await press(/^Covid crash/);
+  await press('Copy and adjust');
+  await act(async () => screen.UNSAFE_getByType(ScenarioEditorScreen).props.navigation.goBack());
+  expect(await screen.findByLabelText(/^Margin level if 12 March 2020/)).toBeOnTheScreen();
 });
 
 test('the editor previews the margin level', async () => {
@@ -78,7 +97,7 @@ test('a confirmed delete removes the scenario', async () => {
 test('a copy of a historical scenario gives the same margin level', async () => {
   await renderConnectedApp();
   await openScenarios();
-  await selectRadio(/^Covid crash.*181%$/);
+  await press(/^Covid crash.*181%$/);
   await press('Copy and adjust');
   await press('Save scenario');
   expect(

@@ -54,20 +54,20 @@ const FIELDS = [
   ['PositionDetail', openPosition, 'Funding rate a year', '6', '6.5'],
   ['BulkCoverEditor', openRoute('SetAllCover'), 'Cover', '1', '12'],
   ['PlanEditor', openPlan, 'Amount', '100', '1000'],
-  ['MarketPanel', openRoute('StressTest'), 'Move', '-1', '-15'],
+  ['MarketPanel DeferredStressDetails', openRoute('StressTest'), 'Move', '-1', '-15'],
   ['ThresholdsEditor DistancePreview', openRoute('Thresholds'), 'Margin call', '110', '110.5'],
   ['RateRow', openRoute('FundingRates'), /^Commodity \d+ · (Buy|Sell)/, '6', '6.5'],
   ['TextField', openScenario, 'Name', 'Dips', 'Dips 2'],
   ['MoveField ScenarioPreview', openScenario, 'USD', '-1', '-15'],
   ['PercentEditor', openNearCloseOut, 'Warn within', '1', '12'],
-  ['MarketSearchScreen MarketList', openRoute('MarketSearch'), 'Search markets', 'In', 'Ind'],
+  ['MarketSearchScreen', openRoute('MarketSearch'), 'Search markets', 'In', 'Ind'],
   ['CredentialField', openRoute('Connect'), 'Username', 'a', 'ab'],
   ['PositionDetail', openUnpricedPosition, 'Your price', '100', '1000'],
 ];
 
 const SLIDERS = [
   ['PositionDetail', openCoverEditor, 'Cover level'],
-  ['MarketPanel', openRoute('StressTest'), 'Market move'],
+  ['MarketPanel DeferredStressDetails', openRoute('StressTest'), 'Market move'],
 ];
 
 function expectOnlyEditor({ names, rootNames }, editorName, label) {
@@ -86,6 +86,14 @@ describe.each(POSITION_COUNTS)('with %d positions', (positionCount) => {
       expectOnlyEditor(await recordRenders(() => typeText(label, nextText)), editorName, label);
       await returnToTabs();
     }
+  });
+
+  test('a search keystroke that leaves the same markets renders no list', async () => {
+    await renderGeneratedApp(positionCount);
+    await navigateTo('MarketSearch');
+    await typeText('Search markets', 'Comm');
+    const { names } = await recordRenders(() => typeText('Search markets', 'Commo'));
+    expect(names).not.toContain('MarketList');
   });
 
   test('a slider step renders only its editor', async () => {

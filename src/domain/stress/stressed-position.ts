@@ -36,6 +36,11 @@ function isCoverExceeded(profitLoss: Figure<Money>, cover: Money | undefined): b
   return -getMinorUnits(profitLoss.value) > getMinorUnits(cover);
 }
 
+/** False for a position that is known to be unchanged by the test and is within its cover. */
+export function isAffected(position: StressedPosition): boolean {
+  return position.isMoved || position.isCoverExceeded || !position.profitLossFromNow.isKnown;
+}
+
 /** Returns a function from progress along `move` to the outcome for one position. */
 export function preparePositionOutcome(
   { projected, valuation }: ModelledPosition,

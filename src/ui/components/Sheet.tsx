@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
@@ -19,6 +20,9 @@ interface SheetProps {
 /** A native sheet. It is open for as long as it is mounted. */
 export function Sheet({ title, closeLabel, onClose, header, children }: SheetProps) {
   const colors = useColors();
+  const navigation = useNavigation();
+  // The sheet would otherwise cover a screen that one of its rows or an alert opens.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal
       aria-label={title}

@@ -4,6 +4,16 @@ async function openStressTest({ connect, press, waitForText }, fixture = 'worked
   await waitForText('One market');
 }
 
+/** The sync that reports the close ends while the stress test is open. */
+async function openStressTestAfterClosing({ connect, press, ig, page }, fixture) {
+  await connect({ fixture });
+  ig.closePosition({ dealId: 'POSITION1' });
+  ig.holdResponses({ route: 'positions' });
+  await page.getByRole('button', { name: 'Refresh', exact: true }).click();
+  await press('Stress test');
+  ig.releaseResponses({});
+}
+
 const selectRadio = ({ page }, name) => page.getByRole('radio', { name }).first().click();
 
 async function openScenarios(preview, fixture) {
@@ -35,6 +45,14 @@ export const scenes = {
     await openStressTest(preview, 'one-long');
     await preview.page.getByRole('switch', { name: 'Assume my stops hold' }).click();
   },
+  empty: async (preview) => {
+    await openStressTestAfterClosing(preview, 'one-long');
+    await preview.waitForText('No positions to test');
+  },
+  'only-options': async (preview) => {
+    await openStressTestAfterClosing(preview, 'option');
+    await preview.waitForText('Nothing here can be tested');
+  },
   hedged: (preview) => openStressTest(preview, 'hedge-with-limit'),
   option: (preview) => openStressTest(preview, 'option'),
   extreme: async (preview) => {
@@ -62,20 +80,21 @@ export const scenes = {
   },
   'all-at-risk': async (preview) => {
     await moveMarket(preview, 'fifteen-positions', '−100');
-    await preview.press('Show all 15: Positions at risk');
+    await preview.press('14 unmoved positions');
   },
   scenarios: (preview) => openScenarios(preview),
+  'scenarios-left-out': (preview) => openScenarios(preview, 'option'),
   'scenario-chosen': async (preview) => {
     await openScenarios(preview);
-    await selectRadio(preview, 'Covid crash');
+    await preview.press('Covid crash');
   },
   'scenario-large': async (preview) => {
     await openScenarios(preview, 'large');
-    await selectRadio(preview, 'Shares and indices fall 20%');
+    await preview.press('Shares and indices fall 20%');
   },
   editor: async (preview) => {
     await openScenarios(preview);
-    await selectRadio(preview, 'Shares and indices fall 20%');
+    await preview.press('Shares and indices fall 20%');
     await preview.press('Copy and adjust');
     await preview.press('Add a move');
     await preview.press('Gold and silver');

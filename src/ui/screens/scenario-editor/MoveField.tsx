@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { validateMovePercent } from '../../../domain/risk/move';
 import type { MoveTarget } from '../../../domain/stress/scenario';
-import { formatMoveError, formatMoveTarget } from '../../../format/stress-text';
+import { formatMoveError, formatMoveTarget, formatRiseHint } from '../../../format/stress-text';
 import { spacing } from '../../../theme/layout';
 import { IconButton } from '../../components/IconButton';
 import { NumberField } from '../../components/NumberField';
@@ -16,13 +16,12 @@ interface MoveFieldProps {
   onRemove: () => void;
 }
 
-/** Warns of a move out of range, and spells out a rise, because typing replaces the minus sign. */
 function formatHint(percentText: string): string | undefined {
   const parsed = parseMovePercent(percentText);
   if (!parsed.isValid) return undefined;
-  const error = validateMovePercent(parsed.value.toNumber());
-  if (error) return formatMoveError(error);
-  return parsed.value.isGreaterThan(0) ? 'A rise. Tap ± for a fall.' : undefined;
+  const movePercent = parsed.value.toNumber();
+  const error = validateMovePercent(movePercent);
+  return error ? formatMoveError(error) : formatRiseHint(movePercent);
 }
 
 export function MoveField({ control, index, target, onRemove }: MoveFieldProps) {

@@ -1,23 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { getMinorUnits, negateMoney, type Money } from '../../../domain/money';
+import { negateMoney } from '../../../domain/money';
 import type { StressedPosition } from '../../../domain/stress/stressed-position';
 import { formatMoney, formatSignedMoney } from '../../../format/money';
 import { formatUnknownReason } from '../../../format/sources';
 import { formatFillKind } from '../../../format/stress-text';
-import type { Tone } from '../../../theme/colors';
 import { Row } from '../../components/Row';
 import type { RowTextProps } from '../../components/RowText';
 import { Text } from '../../components/Text';
+import { getProfitLossTone } from '../../shared/position-row-content';
 
 interface AtRiskRowProps extends RowTextProps {
   dealId: string;
   coverWarning: string | undefined;
-}
-
-function getAmountTone(amount: Money): Tone {
-  if (getMinorUnits(amount) === 0) return 'text';
-  return getMinorUnits(amount) < 0 ? 'loss' : 'gain';
 }
 
 /** Returns only strings, so that `AtRiskRow` skips a slider step that leaves it unchanged. */
@@ -32,11 +27,12 @@ export function describePosition(position: StressedPosition, dealText: string): 
   if (!profitLossFromNow.isKnown) {
     return { ...row, value: 'Unknown', valueDetail: formatUnknownReason(profitLossFromNow.reason) };
   }
+  if (!position.isMoved) return row;
   return {
     ...row,
     value: formatSignedMoney(profitLossFromNow.value),
-    valueTone: getAmountTone(profitLossFromNow.value),
-    valueDetail: position.isMoved ? 'from now' : 'unmoved',
+    valueTone: getProfitLossTone(profitLossFromNow.value),
+    valueDetail: 'from now',
   };
 }
 

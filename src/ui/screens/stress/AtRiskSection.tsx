@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import { indexBy } from '../../../domain/collections';
 import type { ProjectionModel } from '../../../domain/risk/projection-model';
 import type { StressResult } from '../../../domain/stress/stress-test';
+import { isAffected, type StressedPosition } from '../../../domain/stress/stressed-position';
 import { formatDeal } from '../../../format/deals';
 import { formatCount } from '../../../format/text';
 import { SectionHeader } from '../../components/SectionHeader';
 import { AtRiskRow, describePosition } from './AtRiskRow';
 import { CappedRows } from './CappedRows';
+import { UnmovedPositionsRow } from './UnmovedPositionsRow';
 
 function formatTitle(atRiskCount: number, positionCount: number): string {
   const positions = formatCount(positionCount, 'position');
@@ -37,6 +39,12 @@ export function AtRiskSection({ model, result }: { model: ProjectionModel; resul
     return valuation ? formatDeal(valuation.position, account.type, valuation.terms.details) : '';
   }
 
+  const rowProps = {
+    getKey: ({ dealId }: StressedPosition) => dealId,
+    renderItem: (position: StressedPosition) => (
+      <AtRiskRow {...describePosition(position, formatDealById(position.dealId))} />
+    ),
+  };
   return (
     <View>
       <SectionHeader
@@ -44,12 +52,13 @@ export function AtRiskSection({ model, result }: { model: ProjectionModel; resul
         subtitle={formatSubtitle(result)}
       />
       <CappedRows
-        items={result.positionsAtRisk}
+        items={result.positionsAtRisk.filter(isAffected)}
         title="Positions at risk"
-        getKey={({ dealId }) => dealId}
-        renderItem={(position) => (
-          <AtRiskRow {...describePosition(position, formatDealById(position.dealId))} />
-        )}
+        {...rowProps}
+      />
+      <UnmovedPositionsRow
+        items={result.positionsAtRisk.filter((position) => !isAffected(position))}
+        {...rowProps}
       />
     </View>
   );

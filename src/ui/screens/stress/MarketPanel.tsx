@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { ProjectionOptions } from '../../../domain/risk/deal-projection';
 import { evaluateMarketStress, prepareMarketStress } from '../../../domain/stress/market-stress';
@@ -17,7 +17,7 @@ import { Slider } from '../../components/Slider';
 import { Stack } from '../../components/Stack';
 import { MarginChart } from './chart/MarginChart';
 import { MarketChooser } from './MarketChooser';
-import { StressDetails } from './StressDetails';
+import { DeferredStressDetails } from './StressDetails';
 import { StressHero } from './StressHero';
 import { useMoveEntry } from './use-move-entry';
 
@@ -42,8 +42,6 @@ export function MarketPanel({
   // Including `typedPercent` keeps the range from shrinking while the slider is dragged.
   const range = [entry.typedPercent, movePercent].reduce(extendRange, stress.defaultRange);
   const result = useMemo(() => evaluateMarketStress(stress, movePercent), [stress, movePercent]);
-  // The rows follow at a lower priority, so that they cannot delay a slider step.
-  const deferredResult = useDeferredValue(result);
   const levelText = formatProjectedLevel(result.marginLevelPercent, result.isEstimate);
 
   return (
@@ -69,7 +67,7 @@ export function MarketPanel({
           onChange={entry.slideToPercent}
         />
         <Stack>
-          <FieldGroup error={entry.error}>
+          <FieldGroup error={entry.error} hint={entry.hint}>
             <NumberField label="Move" suffix="%" isSigned {...entry.percentFieldProps} />
             <NumberField label="Points" isSigned {...entry.pointsFieldProps} />
           </FieldGroup>
@@ -81,7 +79,7 @@ export function MarketPanel({
           />
         </Stack>
       </View>
-      <StressDetails input={input} result={deferredResult} onChangeOptions={onChangeOptions} />
+      <DeferredStressDetails input={input} result={result} onChangeOptions={onChangeOptions} />
     </>
   );
 }

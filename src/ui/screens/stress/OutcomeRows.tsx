@@ -1,5 +1,6 @@
 import type { Money } from '../../../domain/money';
 import type { StressResult } from '../../../domain/stress/stress-test';
+import { markEstimate } from '../../../format/estimate';
 import { formatMoney } from '../../../format/money';
 import { formatProjectedLevel } from '../../../format/stress-text';
 import { ChangeRow } from '../../components/ChangeRow';
@@ -8,7 +9,6 @@ import { APPEARANCE_BY_STATE } from './state-appearance';
 
 export function OutcomeRows({ equityNow, result }: { equityNow: Money; result: StressResult }) {
   const { state, finalState, depositNeeded, isEstimate } = result;
-  const estimateSign = isEstimate ? '≈' : '';
   return (
     <>
       {state !== finalState && (
@@ -22,12 +22,12 @@ export function OutcomeRows({ equityNow, result }: { equityNow: Money; result: S
       <ChangeRow
         label="Equity"
         before={formatMoney(equityNow)}
-        after={estimateSign + formatMoney(result.equity)}
+        after={markEstimate(formatMoney(result.equity), isEstimate)}
       />
       {depositNeeded ? (
         <Row
           label="Deposit to end the call"
-          value={estimateSign + formatMoney(depositNeeded)}
+          value={markEstimate(formatMoney(depositNeeded), isEstimate)}
           valueDetail="if margin doesn’t shrink"
         />
       ) : (

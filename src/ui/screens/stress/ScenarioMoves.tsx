@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme/layout';
 import { Badge } from '../../components/Badge';
-import { LinkButton } from '../../components/LinkButton';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { ScenarioOption } from './scenario-options';
 
@@ -15,34 +15,24 @@ function MoveBadges({ labels }: { labels: ScenarioOption['moveLabels'] }) {
   );
 }
 
-export function ScenarioMoves({ option, onEdit }: { option: ScenarioOption; onEdit: () => void }) {
-  const assumedLabels = option.moveLabels.filter(({ isAssumed }) => isAssumed);
+export function ScenarioMoves({ option: { description, moveLabels } }: { option: ScenarioOption }) {
+  const assumedLabels = moveLabels.filter(({ isAssumed }) => isAssumed);
   return (
-    <View style={styles.section}>
-      {option.description ? (
-        <Text variant="small" tone="muted">
-          {option.description}
-        </Text>
-      ) : null}
-      <MoveBadges labels={option.moveLabels.filter(({ isAssumed }) => !isAssumed)} />
-      {assumedLabels.length > 0 && (
-        <>
-          <Text variant="small" tone="muted">
-            Assumed to follow
-          </Text>
-          <MoveBadges labels={assumedLabels} />
-        </>
-      )}
-      <LinkButton
-        label={option.isBuiltIn ? 'Copy and adjust' : 'Edit or delete'}
-        onPress={onEdit}
-      />
+    <View>
+      <SectionHeader title="The whole scenario" subtitle={description} />
+      <Stack>
+        <MoveBadges labels={moveLabels.filter(({ isAssumed }) => !isAssumed)} />
+        {assumedLabels.length > 0 && (
+          <>
+            <Text variant="small" tone="muted">
+              Assumed to follow
+            </Text>
+            <MoveBadges labels={assumedLabels} />
+          </>
+        )}
+      </Stack>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  // Offsets the touch padding of the link.
-  section: { gap: spacing.sm, marginBottom: -spacing.md },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-});
+const styles = StyleSheet.create({ badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 } });

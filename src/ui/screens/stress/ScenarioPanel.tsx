@@ -3,19 +3,21 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { ProjectionOptions } from '../../../domain/risk/deal-projection';
 import type { SavedScenario } from '../../../domain/stress/scenario';
-import type { StressInput, StressResult } from '../../../domain/stress/stress-test';
+import type { ScenarioResult } from '../../../domain/stress/scenario-stress';
+import type { StressInput } from '../../../domain/stress/stress-test';
 import { formatNameList, selectNoun } from '../../../format/text';
 import { createRecordId } from '../../../state/record-id';
 import { spacing } from '../../../theme/layout';
-import { SectionHeader } from '../../components/SectionHeader';
-import { Stack } from '../../components/Stack';
+import { Card } from '../../components/Card';
+import { LinkButton } from '../../components/LinkButton';
 import { Text } from '../../components/Text';
 import { useApp, useAppState } from '../../hooks/use-app';
 import { listScenarioOptions } from './scenario-options';
-import { ScenarioCard } from './ScenarioCard';
+import { ScenarioList } from './ScenarioList';
 import { ScenarioMoves } from './ScenarioMoves';
 import { StressDetails } from './StressDetails';
 import { StressHero } from './StressHero';
+import { StressSwitches } from './StressSwitches';
 
 interface ScenarioPanelProps {
   input: StressInput;
@@ -23,14 +25,14 @@ interface ScenarioPanelProps {
   onSelect: () => void;
 }
 
-function formatUnmovedMarkets({ unmovedMarkets }: StressResult, movedCount: number): string {
-  if (movedCount === 0) return 'This scenario moves none of your markets.';
+function formatUnmovedMarkets({ movedMarkets, unmovedMarkets }: ScenarioResult): string {
+  if (movedMarkets.length === 0) return 'This scenario moves none of your markets.';
   if (unmovedMarkets.length === 0) return '';
   const names = formatNameList(unmovedMarkets.map(({ instrument }) => instrument.name));
   return `${names} ${selectNoun(unmovedMarkets.length, 'is', 'are')} left unmoved.`;
 }
 
-/** Choosing a scenario collapses the list, so that its whole result follows its card. */
+/** Compares all scenarios until one is chosen, and then shows only its result. */
 export function ScenarioPanel({ input, onChangeOptions, onSelect }: ScenarioPanelProps) {
   const app = useApp();
   const navigation = useNavigation();
@@ -40,83 +42,65 @@ export function ScenarioPanel({ input, onChangeOptions, onSelect }: ScenarioPane
     [input, savedScenarios],
   );
   const [chosenId, setChosenId] = useState<string | null>(null);
-  const [isListRequested, setIsListRequested] = useState(false);
-  const chosen = options.find(({ id }) => id === chosenId);
-  const selected = chosen ?? options[0];
-  if (!selected) return null;
-  const { result } = selected;
-  const unmovedText = formatUnmovedMarkets(result, result.movedMarkets.length);
+  const [draftId, setDraftId] = useState<string | null>(null);
+  // `draftId` matches an option once its scenario is saved, which then selects it.
+  const chosen =
+    options.find(({ id }) => id === draftId) ?? options.find(({ id }) => id === chosenId);
 
-  function chooseScenario(id: string) {
+  function chooseScenario(id: string | null) {
     setChosenId(id);
-    setIsListRequested(false);
+    setDraftId(null);
     onSelect();
   }
 
   function openEditor(scenario: SavedScenario) {
-    // The id matches an option once the scenario is saved, which then selects it.
-    chooseScenario(scenario.id);
+    setDraftId(scenario.id);
     navigation.navigate('ScenarioEditor', { scenario });
   }
 
+  if (!chosen) {
+    return (
+      <>
+        <ScenarioList
+          options={options}
+          currentLevelPercent={input.model.valuation.marginLevelPercent}
+          onSelect={chooseScenario}
+          onCreate={() => openEditor({ id: createRecordId(app), name: '', moves: [] })}
+        />
+        <View>
+          <StressSwitches options={input.options} onChange={onChangeOptions} />
+        </View>
+      </>
+    );
+  }
+
+  const { id, name, summary, heroLabel, result, isBuiltIn, draft } = chosen;
+  const unmovedText = formatUnmovedMarkets(result);
   return (
     <>
       <View>
-        <StressHero label={selected.heroLabel} result={result} />
+        <StressHero label={heroLabel} result={result} />
         {unmovedText ? (
           <Text variant="small" tone="muted">
             {unmovedText}
           </Text>
         ) : null}
       </View>
-      {chosen && !isListRequested ? (
-        <View>
-          <SectionHeader
-            title="Scenario"
-            action={{ label: 'All scenarios', onPress: () => setIsListRequested(true) }}
-          />
-          <Stack gap={spacing.md}>
-            <ScenarioCard option={chosen} onPress={() => setIsListRequested(true)} />
-            <ScenarioMoves
-              option={chosen}
-              onEdit={() =>
-                openEditor({
-                  ...chosen.draft,
-                  id: chosen.isBuiltIn ? createRecordId(app) : chosen.id,
-                })
-              }
-            />
-          </Stack>
-        </View>
-      ) : (
-        <View>
-          <SectionHeader
-            title="Scenarios"
-            action={{
-              label: 'Make your own',
-              onPress: () => openEditor({ id: createRecordId(app), name: '', moves: [] }),
-            }}
-          />
-          <View role="radiogroup" aria-label="Scenarios">
-            <Stack>
-              {options.map((option) => (
-                <ScenarioCard
-                  key={option.id}
-                  option={option}
-                  isSelected={option === selected}
-                  onPress={() => chooseScenario(option.id)}
-                />
-              ))}
-            </Stack>
-          </View>
-        </View>
-      )}
-      <StressDetails
-        key={selected.id}
-        input={input}
-        result={result}
-        onChangeOptions={onChangeOptions}
-      />
+      {/* The negative margin offsets the touch padding of the link. */}
+      <View style={{ marginBottom: -spacing.md }}>
+        <Card
+          label={name}
+          detail={summary}
+          actionLabel="Change"
+          onPress={() => chooseScenario(null)}
+        />
+        <LinkButton
+          label={isBuiltIn ? 'Copy and adjust' : 'Edit or delete'}
+          onPress={() => openEditor({ ...draft, id: isBuiltIn ? createRecordId(app) : id })}
+        />
+      </View>
+      <StressDetails input={input} result={result} onChangeOptions={onChangeOptions} />
+      <ScenarioMoves option={chosen} />
     </>
   );
 }

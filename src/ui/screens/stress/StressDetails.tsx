@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import type { ProjectionOptions } from '../../../domain/risk/deal-projection';
 import type { MovedMarket } from '../../../domain/stress/scenario-stress';
@@ -37,3 +37,8 @@ export const StressDetails = memo(function StressDetails({
     </>
   );
 });
+
+/** Follows `result` at a lower priority, so that the rows cannot delay a slider step. */
+export function DeferredStressDetails({ result, ...props }: StressDetailsProps) {
+  return <StressDetails {...props} result={useDeferredValue(result)} />;
+}

@@ -6,7 +6,7 @@ import {
 } from '../../../domain/risk/move';
 import type { ProjectedMarket } from '../../../domain/risk/projection-model';
 import { formatSignedPoints } from '../../../format/prices';
-import { formatMoveEntry, formatMoveError } from '../../../format/stress-text';
+import { formatMoveEntry, formatMoveError, formatRiseHint } from '../../../format/stress-text';
 import { parseTypedNumber } from '../../../format/typed-number';
 import { useLinkedFields } from '../../hooks/use-linked-fields';
 
@@ -62,6 +62,7 @@ export function useMoveEntry(market: ProjectedMarket, initialPercent: number) {
     /** The last typed move. The slider does not change it. */
     typedPercent,
     error,
+    hint: source ? formatRiseHint(movePercent) : undefined,
     percentFieldProps: createFieldProps('percent', formatMoveEntry(movePercent)),
     pointsFieldProps: createFieldProps(
       'points',

@@ -82,7 +82,7 @@ export function ThresholdsEditor() {
     >
       <FiguresNotice />
       <Text tone="muted">
-        {`Distances, alerts and the stress test use these levels for “${accountName}”. Nothing changes at IG.`}
+        {`The app measures “${accountName}” against these levels. Nothing changes at IG.`}
       </Text>
       <View>
         <FieldGroup

@@ -46,8 +46,8 @@ export function parseThresholds(values: ThresholdValues): Thresholds | null {
   return marginCallPercent && closeOutPercent ? { marginCallPercent, closeOutPercent } : null;
 }
 
-export function areThresholdsEqual(a: Thresholds, b: Thresholds): boolean {
-  return FIELDS.every((field) => new Decimal(a[field]).isEqualTo(b[field]));
+export function areThresholdsEqual(first: Thresholds, second: Thresholds): boolean {
+  return FIELDS.every((field) => new Decimal(first[field]).isEqualTo(second[field]));
 }
 
 export function isAnyThresholdLower(thresholds: Thresholds, reference: Thresholds): boolean {

@@ -17,8 +17,13 @@ export interface LabelRequest<Label extends Box> {
 
 const LINE_SAMPLE_SPACING = 3;
 
-export function areBoxesOverlapping(a: Box, b: Box): boolean {
-  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+export function areBoxesOverlapping(box: Box, other: Box): boolean {
+  return (
+    box.x < other.x + other.width &&
+    other.x < box.x + box.width &&
+    box.y < other.y + other.height &&
+    other.y < box.y + box.height
+  );
 }
 
 function containsPoint(box: Box, { x, y }: Point): boolean {
@@ -68,7 +73,7 @@ export function createCursorPath(start: Point, bottom: number, labels: readonly 
   const column = { ...start, width: 1, height: bottom - start.y };
   const gaps = labels
     .filter((label) => areBoxesOverlapping(label, column))
-    .sort((a, b) => a.y - b.y)
+    .sort((first, second) => first.y - second.y)
     .map(({ y, height }) => `V${Math.max(start.y, y)}M${start.x},${Math.min(bottom, y + height)}`);
   return `M${start.x},${start.y}${gaps.join('')}V${bottom}`;
 }
