@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { generateFixture } from '../../dev/ig-stand-in/fixtures/generate-fixture';
 import { selectAccountData } from '../../src/state/app-state';
-import { press, renderConnectedApp, typeInField } from '../harness/render-app';
+import { press, pullToRefresh, renderConnectedApp, typeInField } from '../harness/render-app';
 
 async function renderFundingRates(fixture = 'worked-example') {
   const environment = await renderConnectedApp({ fixture });
@@ -52,6 +52,13 @@ test('saving the last missing rate returns to Home', async () => {
   await screen.findByText('1 rate saved');
   expect(await screen.findByText('Checks against IG')).toBeOnTheScreen();
   expect(screen.queryByText('No rates are missing')).toBeNull();
+});
+
+test('the screen says so when its last position closes', async () => {
+  const { ig } = await renderFundingRates('one-long');
+  ig.closePosition({ dealId: 'POSITION1' });
+  await pullToRefresh();
+  expect(await screen.findByText('No rates are missing')).toBeOnTheScreen();
 });
 
 describe('a rate whose row has scrolled out of the list', () => {

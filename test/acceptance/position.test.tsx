@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { openPosition, renderPosition } from '../harness/position-screen';
-import { advanceClock, press, pullToRefresh, renderApp, typeInField } from '../harness/render-app';
+import {
+  advanceClock,
+  press,
+  pullToRefresh,
+  renderApp,
+  renderConnectedApp,
+  typeInField,
+} from '../harness/render-app';
 import { createTestEnvironment } from '../harness/test-environment';
 
 const FTSE_EPIC = 'IX.D.FTSE.DAILY.IP';
@@ -100,6 +107,15 @@ test('a typed price replaces the last one and shows its date', async () => {
   expect(
     await screen.findByLabelText('Price used, Your price from 11 Jan, 9,900'),
   ).toBeOnTheScreen();
+});
+
+test('the check for a missing price opens the price field, ready to save', async () => {
+  const { ig } = await renderConnectedApp({ fixture: 'one-long' });
+  ig.setPrice({ epic: FTSE_EPIC, level: null });
+  await pullToRefresh();
+  await press(/^1 position has no live price/);
+  expect(await screen.findByLabelText('Your price')).toHaveProp('autoFocus', true);
+  expect(screen.getByRole('button', { name: 'Use this price' })).toBeOnTheScreen();
 });
 
 test('a typed price of 0 is refused', async () => {

@@ -1,7 +1,7 @@
 import { applyPercent } from '../decimal';
 import type { UnknownReason } from '../figure';
 import { isDatedContract } from '../market';
-import { createMoney, type Money } from '../money';
+import { createMoney, sumMoney, type Money } from '../money';
 import type { PositionValuation } from '../valuation/position-valuation';
 import { DAYS_PER_YEAR, type FundingRate } from './funding-rate';
 
@@ -36,5 +36,27 @@ export function calculateHoldingCost(
     yearly: createMoney(yearlyCost, terms.accountCurrency),
     rate,
     isEstimate: rate.source === 'pooledCharge' || price.source !== 'live',
+  };
+}
+
+/** Returns the combined cost at `rate` of positions that are in one account. */
+export function calculateTotalHoldingCost(
+  valuations: readonly [PositionValuation, ...PositionValuation[]],
+  rate: FundingRate,
+) {
+  const { accountCurrency } = valuations[0].terms;
+  const costs = valuations
+    .map((valuation) => calculateHoldingCost(valuation, rate))
+    .filter((cost) => cost.kind === 'known');
+  return {
+    daily: sumMoney(
+      costs.map((cost) => cost.daily),
+      accountCurrency,
+    ),
+    yearly: sumMoney(
+      costs.map((cost) => cost.yearly),
+      accountCurrency,
+    ),
+    isEstimate: costs.some((cost) => cost.isEstimate),
   };
 }

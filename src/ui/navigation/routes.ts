@@ -20,7 +20,7 @@ export type RootParams = {
   Connect: undefined;
   AccountPicker: undefined;
 
-  Position: { dealId: string; focus?: 'cover' | 'price' | 'fundingRate' };
+  Position: { dealId: string; focus?: 'cover' | 'price' };
   SetAllCover: undefined;
   ReduceCovers: undefined;
 

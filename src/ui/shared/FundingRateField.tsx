@@ -1,13 +1,11 @@
 import type { ComponentProps } from 'react';
 import type { FundingRate } from '../../domain/costs/funding-rate';
-import { calculateHoldingCost } from '../../domain/costs/holding-cost';
+import { calculateTotalHoldingCost } from '../../domain/costs/holding-cost';
 import type { RateGroup } from '../../domain/costs/missing-rates';
-import { sumMoney } from '../../domain/money';
 import { formatHoldingCost } from '../../format/holding-cost-text';
 import { NumberField } from '../components/NumberField';
 
-export const FUNDING_RATE_HELP =
-  'Look for overnight funding in the market’s details at IG. Multiply a daily rate by 365. Use ± for a credit.';
+export const FUNDING_RATE_HELP = 'IG’s daily overnight funding rate × 365. Tap ± for a credit.';
 
 interface FundingRateFieldProps extends ComponentProps<typeof NumberField> {
   /** The positions that the rate applies to. */
@@ -17,19 +15,7 @@ interface FundingRateFieldProps extends ComponentProps<typeof NumberField> {
 }
 
 function formatTotalCost(valuations: RateGroup['valuations'], rate: FundingRate): string {
-  const costs = valuations
-    .map((valuation) => calculateHoldingCost(valuation, rate))
-    .filter((cost) => cost.kind === 'known');
-  const { accountCurrency } = valuations[0].terms;
-  const isEstimate = costs.some((cost) => cost.isEstimate);
-  const daily = sumMoney(
-    costs.map((cost) => cost.daily),
-    accountCurrency,
-  );
-  const yearly = sumMoney(
-    costs.map((cost) => cost.yearly),
-    accountCurrency,
-  );
+  const { daily, yearly, isEstimate } = calculateTotalHoldingCost(valuations, rate);
   return `${formatHoldingCost(daily, 'day', isEstimate)} · ${formatHoldingCost(yearly, 'year', isEstimate)}`;
 }
 

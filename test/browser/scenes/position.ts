@@ -67,6 +67,7 @@ export const scenes = {
     await preview.waitForText('This position has closed');
   },
   extreme: createScene('extreme', /^[^,]{60}/),
+  yen: createScene('yen', /, (Buy|Sell) /),
   'funding-rates-large': async (preview) => {
     await preview.connect({ fixture: 'large' });
     await preview.press(/funding rates are missing/);
@@ -76,6 +77,15 @@ export const scenes = {
     await preview.page.locator('input[value="690"]').waitFor({ state: 'detached' });
     await preview.press('Save rates');
     await preview.waitForText('Enter a yearly rate from');
+  },
+  'funding-rates-none': async ({ connect, press, waitForText, ig, page }) => {
+    await connect({ fixture: 'one-long' });
+    ig.closePosition({ dealId: 'POSITION1' });
+    ig.holdResponses({ route: 'positions' });
+    await page.getByRole('button', { name: 'Refresh', exact: true }).click();
+    await press(/funding rate is missing/);
+    ig.releaseResponses({});
+    await waitForText('No rates are missing');
   },
   'funding-rates': async (preview) => {
     await preview.connect();

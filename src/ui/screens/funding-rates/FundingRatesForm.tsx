@@ -76,10 +76,8 @@ export function FundingRatesForm({ groups }: { groups: readonly RateGroup[] }) {
       header={
         <Stack gap={spacing.lg}>
           <FiguresNotice />
-          <Stack>
-            <Text>
-              Enter each yearly rate to see what it costs a day. Leave out any you don’t know.
-            </Text>
+          <Stack gap={spacing.xs}>
+            <Text>Enter each yearly rate that you know.</Text>
             <Text variant="small" tone="muted">
               {FUNDING_RATE_HELP}
             </Text>

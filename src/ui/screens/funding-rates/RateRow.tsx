@@ -27,12 +27,11 @@ export function RateRow({ group, control, now }: RateRowProps) {
   const labelParts = [position.instrument.name, formatDirection(position.direction)];
   if (valuations.length > 1) labelParts.push(formatCount(valuations.length, 'position'));
   return (
-    <View style={{ paddingTop: spacing.lg }}>
+    <View style={{ paddingTop: spacing.md }}>
       <FundingRateField
         label={labelParts.join(' · ')}
         valuations={valuations}
         rate={result.isValid ? result.value : null}
-        hint="Daily cost unknown"
         value={value}
         error={fieldState.error?.message}
         onChangeText={onChange}

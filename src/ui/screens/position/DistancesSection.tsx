@@ -12,6 +12,7 @@ import {
   formatThresholdName,
   type ThresholdName,
 } from '../../../format/distance-text';
+import { ESTIMATE_NOTE } from '../../../format/estimate';
 import { formatMoney } from '../../../format/money';
 import { formatPrice, roundTriggerPrice } from '../../../format/prices';
 import { Icon } from '../../components/Icon';
@@ -75,9 +76,9 @@ function listNotes({ marginCall, closeOut, isHedged, isEstimate }: PositionRisk)
   else if (isStopFirst(closeOut))
     notes.push('Your stop comes before close-out, unless the price gaps.');
   if (isHedged) notes.push('You hold this market both ways. These figures count both sides.');
-  if (isEstimate) notes.push('These are estimates: a price or margin in this market is missing.');
+  if (isEstimate) notes.push(ESTIMATE_NOTE);
   if (marginCall.kind === 'reachable' || closeOut.kind === 'reachable') {
-    notes.push('This app can’t warn you while it’s closed. Copy a price to set an alert at IG.');
+    notes.push('A closed app can’t warn you. Copy a price to set an alert at IG.');
   }
   return notes;
 }

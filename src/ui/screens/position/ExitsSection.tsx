@@ -4,6 +4,7 @@ import type { Figure } from '../../../domain/figure';
 import { createMoney, type Money } from '../../../domain/money';
 import { calculateExitDistance } from '../../../domain/valuation/exit-distance';
 import type { PositionValuation } from '../../../domain/valuation/position-valuation';
+import { markEstimate } from '../../../format/estimate';
 import { formatMoney, formatSignedMoney } from '../../../format/money';
 import { formatPoints, formatPrice } from '../../../format/prices';
 import { formatUnknownReason } from '../../../format/sources';
@@ -85,12 +86,14 @@ function TakeProfitRow({ valuation }: ExitProps) {
   const { limit, price } = valuation;
   if (!limit) return <Row label="Take profit" value="None" valueTone="muted" />;
   const { remainingPoints } = calculateExitDistance(valuation, 'takeProfit', limit.level);
-  const estimateSign = price.source === 'live' ? '' : '≈';
+  const isEstimate = price.source !== 'live';
   return (
     <ExitRow
       label={`Take profit at ${formatPrice(limit.level)}`}
       detail={
-        remainingPoints ? `${estimateSign}${formatPoints(remainingPoints)} to go` : 'Already passed'
+        remainingPoints
+          ? markEstimate(`${formatPoints(remainingPoints)} to go`, isEstimate)
+          : 'Already passed'
       }
       notes={remainingPoints ? [] : [formatPassedNote(valuation)]}
       {...formatResult(limit.profitLoss)}

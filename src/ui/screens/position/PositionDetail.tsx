@@ -35,9 +35,9 @@ export function PositionDetail({ summary, position, focus }: PositionDetailProps
   const editors = {
     cover: useCoverEditor(position, focus === 'cover'),
     price: usePriceEditor(valuation, focus === 'price'),
-    fundingRate: useRateEditor(position, focus === 'fundingRate'),
+    fundingRate: useRateEditor(position),
   };
-  const [lastFocus, setLastFocus] = useState(focus ?? 'cover');
+  const [lastFocus, setLastFocus] = useState<keyof typeof editors>(focus ?? 'cover');
   const activeEditor = [editors[lastFocus], ...Object.values(editors)].find(({ isOpen }) => isOpen);
   const guard = useDiscardGuard(
     !isExample && Object.values(editors).some(({ hasChanges }) => hasChanges),

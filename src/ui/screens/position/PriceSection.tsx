@@ -25,7 +25,7 @@ export function PriceSection({ price, editor, onFocus }: PriceSectionProps) {
       <NumberField
         label="Your price"
         placeholder={formatPrice(price.value)}
-        hint="Type a newer price for closer estimates. It is used until IG sends one."
+        hint="Used for estimates until IG sends a price."
         autoFocus={editor.isOpen}
         onFocus={() => {
           editor.open();

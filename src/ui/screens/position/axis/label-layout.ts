@@ -44,7 +44,7 @@ export function layOutLabels<Label extends AxisLabel>(
   labels: readonly Label[],
   axisWidth: number,
 ): PositionedLabel<Label>[] {
-  const sortedLabels = [...labels].sort((a, b) => a.anchorX - b.anchorX);
+  const sortedLabels = [...labels].sort((first, second) => first.anchorX - second.anchorX);
   return packRows(sortedLabels, axisWidth).flatMap((row, rowIndex) =>
     spreadRow(row, axisWidth).map((label) => ({ ...label, rowIndex })),
   );

@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import {
   calculateCoverScaleIndex,
@@ -6,10 +7,20 @@ import {
 } from '../../../../domain/cover/cover-scale';
 import type { PositionValuation } from '../../../../domain/valuation/position-valuation';
 import { formatCoverPercent, formatPercent } from '../../../../format/ratios';
+import { spacing } from '../../../../theme/layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Slider } from '../../../components/Slider';
 import { COVER_PRESETS } from '../../../shared/cover-presets';
 import type { CoverEditor } from './use-cover-editor';
+
+interface CoverPresetsProps {
+  value: number | null;
+  onChange: (percent: number) => void;
+}
+
+const CoverPresets = memo(function CoverPresets(props: CoverPresetsProps) {
+  return <SegmentedControl label="Cover presets" options={COVER_PRESETS} {...props} />;
+});
 
 /** Sets the cover percentage without the keyboard. */
 export function CoverPicker({
@@ -22,10 +33,15 @@ export function CoverPicker({
   const { source, setSource } = editor.fields;
   const coverPercent = editor.cover?.ratios?.coverPercent;
   const marginPercent = calculateMarginPercent(valuation);
-  const setPercent = (percent: number) =>
-    setSource({ field: 'coverPercent', text: String(percent) });
+  const setPercent = useCallback(
+    (percent: number) => setSource({ field: 'coverPercent', text: String(percent) }),
+    [setSource],
+  );
+  const preset = COVER_PRESETS.find(
+    ({ value }) => source?.field === 'coverPercent' && Number(source.text) === value,
+  );
   return (
-    <View>
+    <View style={{ paddingBottom: spacing.sm }}>
       <Slider
         label="Cover level"
         valueText={
@@ -47,12 +63,7 @@ export function CoverPicker({
               }
         }
       />
-      <SegmentedControl
-        label="Cover presets"
-        options={COVER_PRESETS}
-        value={source?.field === 'coverPercent' ? Number(source.text) : null}
-        onChange={setPercent}
-      />
+      <CoverPresets value={preset?.value ?? null} onChange={setPercent} />
     </View>
   );
 }

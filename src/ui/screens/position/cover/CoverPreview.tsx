@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { AccountSummary, PositionSummary } from '../../../../domain/account-summary';
 import {
@@ -29,9 +30,11 @@ interface CoverPreviewProps {
   position: PositionSummary;
   /** Null previews no change. */
   nextCover: CoverValuation | null;
+  /** Shown above the shortfall banner, so that the banner cannot move a slider during a drag. */
+  children: ReactNode;
 }
 
-export function CoverPreview({ summary, position, nextCover }: CoverPreviewProps) {
+export function CoverPreview({ summary, position, nextCover, children }: CoverPreviewProps) {
   const { valuation, cover: before } = position;
   const after = nextCover ?? before;
   const { freeFunds, shortfall } = previewFreeFunds(summary.valuation, summary.funds, [
@@ -50,6 +53,7 @@ export function CoverPreview({ summary, position, nextCover }: CoverPreviewProps
         before={formatCoverEnd(valuation, before)}
         after={formatCoverEnd(valuation, after)}
       />
+      {children}
       {shortfall && (
         <Banner
           status="warning"

@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import { View, type TextInput } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import type { AccountSummary, PositionSummary } from '../../../../domain/account-summary';
 import { getCoverBase } from '../../../../domain/cover/cover-valuation';
 import { formatTrimmedMoney, getCurrencySymbol } from '../../../../format/money';
@@ -13,6 +13,9 @@ import { CoverNotes } from './CoverNotes';
 import { CoverPicker } from './CoverPicker';
 import { CoverPreview } from './CoverPreview';
 import type { CoverEditor } from './use-cover-editor';
+
+/** In a shorter window, a large amount field would push the preview under the keyboard. */
+const MIN_LARGE_FIELD_WINDOW_HEIGHT = 800;
 
 interface CoverSectionProps {
   summary: AccountSummary;
@@ -31,6 +34,7 @@ export function CoverSection({
 }: CoverSectionProps) {
   const { valuation } = position;
   const { fields, cover, error, isOpen } = editor;
+  const isTallWindow = useWindowDimensions().height >= MIN_LARGE_FIELD_WINDOW_HEIGHT;
   const exposure = getCoverBase(valuation);
   const derivedTexts = formatCoverFields(cover);
 
@@ -59,7 +63,7 @@ export function CoverSection({
             ref={amountInputRef}
             label="Amount"
             prefix={getCurrencySymbol(valuation.terms.accountCurrency)}
-            size={isOpen ? 'large' : 'compact'}
+            size={isOpen && isTallWindow ? 'large' : 'compact'}
             autoFocus={isOpen}
             {...getFieldProps('amount')}
           />
@@ -75,8 +79,11 @@ export function CoverSection({
             </>
           )}
         </FieldGroup>
-        {isOpen && exposure && <CoverPicker valuation={valuation} editor={editor} />}
-        {isOpen && <CoverPreview summary={summary} position={position} nextCover={cover} />}
+        {isOpen && (
+          <CoverPreview summary={summary} position={position} nextCover={cover}>
+            {exposure && <CoverPicker valuation={valuation} editor={editor} />}
+          </CoverPreview>
+        )}
         {cover && <CoverNotes valuation={valuation} cover={cover} />}
         {!cover && !isOpen && (
           <Footnote text="No cover yet. Money you set aside stops counting as free to trade." />
