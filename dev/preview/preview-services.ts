@@ -34,12 +34,20 @@ function createBrowserAdapter() {
   });
 }
 
+/** `?unlock=cancelled` declines every unlock prompt, and `?database=failed` fails every load. */
 export function createPreviewServices(standInUrl: string): Services {
+  const query = new URLSearchParams(location.search);
+  const repository = createRepository(createBrowserAdapter);
+  const failingRepository = {
+    ...repository,
+    load: () => Promise.reject(new Error('The query parameter database=failed rejected the load.')),
+  };
+  const unlockResult = query.get('unlock') === 'cancelled' ? 'cancelled' : 'unlocked';
   return {
     broker: createIgBroker({ baseUrls: getBaseUrls(standInUrl) }),
-    repository: createRepository(createBrowserAdapter),
+    repository: query.get('database') === 'failed' ? failingRepository : repository,
     credentialStore: browserCredentialStore,
-    deviceLock: { requestUnlock: async () => 'unlocked' },
+    deviceLock: { requestUnlock: async () => unlockResult },
     notifier: createBrowserNotifier(),
     widgetWriter: { writeSnapshot: async () => undefined },
     fxRates: bundledFxRates,

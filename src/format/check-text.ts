@@ -28,6 +28,11 @@ function formatRowCounts(positionCount: number, orderCount: number): string {
   ]);
 }
 
+/** `isLowerBound` means that `amount` leaves out an order whose margin is unknown. */
+export function formatOrderAmount(amount: Money, isLowerBound: boolean): string {
+  return isLowerBound ? `At least ${formatMoney(amount)}` : formatMoney(amount);
+}
+
 function formatMarginCheck(comparison: MarginComparison, marginUsed: Money): CheckText {
   const reported = formatMoney(marginUsed);
   switch (comparison.status) {
@@ -60,13 +65,13 @@ export function formatCheck(check: Check, marginUsed: Money): CheckText {
       return {
         status: 'warning',
         label: 'Too much is set aside',
-        detail: `Reduce cover by ${formatMoney(check.amount)}`,
+        detail: `${formatMoney(check.amount)} short. Reduce your cover`,
       };
     case 'ordersExceedFreeFunds':
       return {
         status: 'warning',
         label: 'Orders need more than is free',
-        detail: `${check.isLowerBound ? 'At least ' : ''}${formatMoney(check.amount)} short if they all open`,
+        detail: `${formatOrderAmount(check.amount, check.isLowerBound)} short if they all open`,
       };
     case 'rollAmbiguous':
       return {

@@ -87,7 +87,7 @@ const TEXT_BY_KIND: Record<ProblemKind, ProblemText> = {
   },
   unlockCancelled: {
     title: 'The app wasn’t unlocked',
-    remedy: 'Your IG login is kept behind your face, fingerprint or passcode.',
+    remedy: 'Your IG login is kept behind this phone’s lock.',
   },
   noPasscode: {
     title: 'This phone has no passcode',

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '../../src/domain/time';
 import { selectAccountData } from '../../src/state/app-state';
+import { SetAllCoverScreen } from '../../src/ui/screens/bulk-cover/SetAllCoverScreen';
 import { advanceClock, openTab, press, renderConnectedApp } from '../harness/render-app';
 
 function getAmountByDealId({ app }) {
@@ -70,6 +71,14 @@ describe('Set all cover', () => {
     await press('Set cover on 6 positions');
     await press('Undo');
     await waitFor(() => expect(getAmountByDealId(environment)).toEqual({ POSITION1: '4321' }));
+  });
+
+  test('going back with a typed level asks before discarding it', async () => {
+    await openEditor();
+    typeLeverage('7');
+    await act(async () => screen.UNSAFE_getByType(SetAllCoverScreen).props.navigation.goBack());
+    await press('Keep editing');
+    expect(screen.getByLabelText('Leverage')).toHaveDisplayValue('7');
   });
 
   test('a failed write is reported, saves nothing and keeps the typed text', async () => {

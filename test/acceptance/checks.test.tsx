@@ -36,6 +36,14 @@ describe('checks that open another screen', () => {
     await expectLabel('Margin for orders, £2,900.00');
   });
 
+  test('with an unknown order margin, the shortfall after orders is a lower bound', async () => {
+    const { ig } = await renderConnectedApp({ fixture: 'order-without-details' });
+    ig.addOrder({ epic: FTSE_EPIC, direction: 'BUY', size: 50, level: 9900 });
+    await pullToRefresh();
+    await press(/^Orders need more/);
+    await expectText(/^At least £[\d,.]+ short after orders$/);
+  });
+
   test('one position without cover opens its cover editor', async () => {
     await renderConnectedApp({ fixture: 'one-long' });
     await press(/^1 position has no cover/);
@@ -72,7 +80,7 @@ describe('checks that open another screen', () => {
 
   test('a shortfall caused by cover opens Reduce cover', async () => {
     await renderConnectedApp({ fixture: 'shortfall', covers: { POSITION1: '9000' } });
-    await press('Too much is set aside, Reduce cover by £3,000.00');
+    await press('Too much is set aside, £3,000.00 short. Reduce your cover');
     expect(getTopRoute().name).toBe('ReduceCovers');
   });
 
@@ -152,6 +160,16 @@ describe('a partial close', () => {
     await press('Save cover');
     expect(await screen.findByRole('alert')).toBeOnTheScreen();
     await expectLabel('Set aside, from £4,000.00 to £3,000.00');
+  });
+
+  test('a save succeeds after a failed one', async () => {
+    const { storageFaults } = await openPartialClose();
+    storageFaults.save = true;
+    await press('Save cover');
+    await screen.findByRole('alert');
+    storageFaults.save = false;
+    await press('Save cover');
+    await expectLabel('Set aside, −£3,000.00');
   });
 
   test('the screen survives the position closing', async () => {

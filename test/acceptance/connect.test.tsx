@@ -69,6 +69,15 @@ test('the account picker leaves out share-dealing accounts', async () => {
   ]);
 });
 
+test('the account picker shows the last balance of an account that has synced', async () => {
+  await openConnect({ fixture: 'default' });
+  await submitCredentials();
+  fireEvent.press(await screen.findByRole('radio', { name: /ABC12/ }));
+  await waitForHome();
+  await press(/Switch account/);
+  expect(await screen.findByText(/^Balance £16,000.00 · updated /)).toBeOnTheScreen();
+});
+
 test('the picked account is the one that syncs', async () => {
   const { ig } = await openConnect({ fixture: 'default' });
   await submitCredentials();

@@ -162,7 +162,7 @@ describe('pending orders', () => {
     });
     expect(screen.getAllByText(/\d margin$/)).toHaveLength(4);
     await press('All 30');
-    expect(await screen.findByText('Nearest to opening')).toBeOnTheScreen();
+    expect(await screen.findByText('30 orders')).toBeOnTheScreen();
   });
 });
 
@@ -220,5 +220,19 @@ describe('notices', () => {
     ig.rollPosition({ dealId: 'POSITION3' });
     await pullToRefresh();
     expectText('£2,000 of cover carried over');
+  });
+});
+
+describe('margin level', () => {
+  test('its explanation gives IG’s equity used', async () => {
+    await renderConnectedApp({ fixture: 'margin-call' });
+    await press('Margin level now, 80%');
+    expectText(/as equity used \(125%\)/);
+  });
+
+  test('its explanation says that cover is not ring-fenced', async () => {
+    await renderConnectedApp();
+    await press(/^Margin level now/);
+    expectText(/^IG doesn’t ring-fence cover/);
   });
 });

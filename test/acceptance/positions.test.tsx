@@ -1,12 +1,30 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { setCovers } from '../harness/launch-store';
-import { openTab, press, pullToRefresh, renderConnectedApp } from '../harness/render-app';
+import { connectStore, launchStore, setCovers } from '../harness/launch-store';
+import {
+  openTab,
+  press,
+  pullToRefresh,
+  renderApp,
+  renderConnectedApp,
+} from '../harness/render-app';
+import { createTestEnvironment } from '../harness/test-environment';
 
 async function openPositions(options) {
   const environment = await renderConnectedApp(options);
   await openTab('Positions');
   await screen.findByText('Set all cover');
   return environment;
+}
+
+/** Opens Positions on an account whose every sync, from the first, has had `fault`. */
+async function openPositionsWithFault(fault) {
+  const environment = await createTestEnvironment({ fixture: 'one-long' });
+  environment.ig.injectFault(fault);
+  const { app, stop } = await launchStore(environment);
+  await connectStore(app);
+  stop();
+  await renderApp(environment);
+  await openTab('Positions');
 }
 
 /** FlashList recycles its cells, so a row's position on screen is its cell's `index`. */
@@ -52,6 +70,17 @@ test('a pull that returns an unreadable row says so', async () => {
   ig.injectFault({ name: 'malformed-row' });
   await pullToRefresh();
   expect(screen.getByText('1 position couldn’t be read')).toBeOnTheScreen();
+});
+
+test('an account whose only position is unreadable is not shown as empty', async () => {
+  await openPositionsWithFault({ name: 'malformed-row' });
+  await press('See what’s affected');
+  expect(await screen.findByText('A margin call may be nearer than shown')).toBeOnTheScreen();
+});
+
+test('a failed first sync shows its cause', async () => {
+  await openPositionsWithFault({ name: 'bad-gateway', route: 'positions' });
+  expect(await screen.findByText('IG is having problems')).toBeOnTheScreen();
 });
 
 test('an explain button opens only its topic', async () => {

@@ -20,7 +20,7 @@ export function DatabaseFailureScreen() {
       <EmptyState
         icon={Database}
         title="Your saved data won’t open"
-        message="Nothing has been deleted. Free up some storage, or update the app if a newer version saved it, then try again. Deleting the app would delete your covers, plans and rates."
+        message="Nothing has been deleted. Free up some storage or update the app. Don’t delete it, as your covers, plans and rates would go too."
         action={{ label: 'Try again', onPress: () => void retryLoad() }}
       />
     </Screen>

@@ -5,7 +5,7 @@ import { spacing } from '../../theme/layout';
 import { useColors } from '../../theme/use-colors';
 import { Touchable } from './Touchable';
 
-interface RowFrameProps extends Pick<PressableProps, 'role' | 'aria-checked'> {
+interface RowFrameProps extends Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> {
   spokenLabel: string;
   onPress?: () => void;
   children: ReactNode;

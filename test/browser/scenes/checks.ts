@@ -5,6 +5,12 @@ export const scenes = {
     await connectWithCover(preview, 'orders-exceed-free', '25%');
     await preview.press(/^Orders need more/);
   },
+  'orders-unknown-margin': async ({ connect, ig, press, refresh }) => {
+    await connect({ fixture: 'order-without-details' });
+    ig.addOrder({ epic: 'IX.D.FTSE.DAILY.IP', direction: 'BUY', size: 50, level: 9900 });
+    await refresh();
+    await press(/^Orders need more/);
+  },
   'partial-close': async (preview) => {
     await connectWithCover(preview, 'worked-example');
     preview.ig.closePosition({ dealId: 'POSITION1', size: 1 });

@@ -18,6 +18,11 @@ export const scenes = {
     await preview.submitCredentials({ password: 'wrong' });
     await preview.waitForText('IG didn’t accept the username or password');
   },
+  'account-switcher': async ({ connect, press, waitForText }) => {
+    await connect({ fixture: 'default', accountName: /ABC12/, environment: 'demo' });
+    await press(/Switch account/);
+    await waitForText(/Share-dealing accounts/);
+  },
   'account-picker': async (preview) => {
     await openConnect(preview);
     await preview.submitCredentials();

@@ -23,6 +23,32 @@ export const scenes = {
     ig.injectFault({ name: 'offline' });
     await refresh();
   },
+  'margin-explanation': async ({ connect, press }) => {
+    await connect();
+    await press(/^Margin level now/);
+  },
+  locked: async ({ connect, open, waitForText }) => {
+    await connect({ fixture: 'margin-call' });
+    await open('&unlock=cancelled');
+    await waitForText('Unlock to refresh');
+  },
+  'password-changed': async ({ connect, ig, refresh, waitForText }) => {
+    await connect({ fixture: 'one-long' });
+    ig.changePassword({ password: 'changed' });
+    ig.expireTokens({});
+    await refresh();
+    await waitForText('Connect again');
+  },
+  'rate-limited': async ({ connect, ig, refresh, waitForText }) => {
+    await connect({ fixture: 'one-long' });
+    ig.injectFault({ name: 'account-allowance' });
+    await refresh();
+    await waitForText(/^Paused for/);
+  },
+  'only-unreadable': ({ connect, ig }) => {
+    ig.injectFault({ name: 'malformed-row' });
+    return connect({ fixture: 'one-long' });
+  },
   'close-out': async ({ connect, ig, refresh }) => {
     await connect({ fixture: 'margin-call' });
     ig.movePrice({ epic: FTSE_EPIC, percent: -2 });

@@ -35,6 +35,27 @@ async function openReduceCover(preview) {
   await preview.waitForText('Reduce every cover by');
 }
 
+async function changeBalanceOnReduceCover(preview, balance) {
+  await preview.page.clock.install();
+  await openReduceCover(preview);
+  preview.ig.setBalance({ balance });
+  await preview.page.clock.fastForward(MAX_SYNC_INTERVAL_MS);
+}
+
+async function openPositionsBeforeFirstSync({ ig, open, press, submitCredentials, openTab }) {
+  ig.loadFixture({ fixture: 'worked-example' });
+  await open();
+  await press('Connect to broker');
+  await submitCredentials();
+  await openTab('Positions');
+}
+
+async function openGlossary({ openExample, openTab, press }) {
+  await openExample();
+  await openTab('Positions');
+  await press('About distances');
+}
+
 export const scenes = {
   example: async ({ openExample, openTab }) => {
     await openExample();
@@ -84,25 +105,37 @@ export const scenes = {
     await openSetAllCover(preview, { fixture: 'extreme' });
     await preview.getField('Cover').fill('150');
   },
+  'set-all-discard': async (preview) => {
+    await openSetAllCover(preview);
+    await preview.getField('Leverage').fill('7');
+    await preview.goBack();
+    await preview.waitForText('Discard your changes?');
+  },
   'reduce-cover': openReduceCover,
   'reduce-on-margin-call': async (preview) => {
-    await preview.page.clock.install();
-    await openReduceCover(preview);
-    preview.ig.setBalance({ balance: 3000 });
-    await preview.page.clock.fastForward(MAX_SYNC_INTERVAL_MS);
+    await changeBalanceOnReduceCover(preview, 3000);
     await preview.waitForText('Less cover can’t end');
   },
-  'first-load': async ({ ig, open, press, submitCredentials, openTab }) => {
-    ig.loadFixture({ fixture: 'worked-example' });
-    ig.holdResponses({ route: 'positions' });
-    await open();
-    await press('Connect to broker');
-    await submitCredentials();
-    await openTab('Positions');
+  'reduce-without-shortfall': async (preview) => {
+    await changeBalanceOnReduceCover(preview, 30000);
+    await preview.waitForText('No shortfall');
   },
-  glossary: async ({ openExample, openTab, press }) => {
-    await openExample();
-    await openTab('Positions');
-    await press('About distances');
+  'only-unreadable': (preview) => {
+    preview.ig.injectFault({ name: 'malformed-row' });
+    return openPositions(preview, { fixture: 'one-long' });
+  },
+  'first-sync-failed': async (preview) => {
+    preview.ig.injectFault({ name: 'bad-gateway', route: 'positions' });
+    await openPositionsBeforeFirstSync(preview);
+    await preview.waitForText('IG is having problems');
+  },
+  'first-load': (preview) => {
+    preview.ig.holdResponses({ route: 'positions' });
+    return openPositionsBeforeFirstSync(preview);
+  },
+  glossary: openGlossary,
+  'glossary-all-terms': async (preview) => {
+    await openGlossary(preview);
+    await preview.press('See all terms');
   },
 };

@@ -3,5 +3,8 @@ export const scenes = {
     await open();
     await waitForText('Show a worked example');
   },
-  example: ({ openExample }) => openExample(),
+  'database-failure': async ({ open, waitForText }) => {
+    await open('&database=failed');
+    await waitForText('Your saved data won’t open');
+  },
 };

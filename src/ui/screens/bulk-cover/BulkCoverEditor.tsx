@@ -19,23 +19,23 @@ import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { COVER_PRESETS } from '../../shared/cover-presets';
 import { DiscardConfirmation } from '../../shared/DiscardConfirmation';
 import { FiguresNotice } from '../../shared/FiguresNotice';
+import { FundsChangeRows } from '../../shared/FundsChangeRows';
 import { SaveButton } from '../../shared/SaveButton';
 import { useCoverRatioFields } from '../../shared/use-cover-ratio-fields';
 import { BulkCoverNotes } from './BulkCoverNotes';
 import { COVER_CHANGE_LIST_PROPS, type CoverChangeItem } from './CoverChangeRow';
-import { FundsChange } from './FundsChange';
 import { FundsPreview } from './FundsPreview';
 import { ScopeControl } from './ScopeControl';
 import { useSaveCovers } from './use-save-covers';
 
-export function BulkCoverEditor({ summary }: { summary: AccountSummary }) {
+export function BulkCoverEditor({ liveSummary }: { liveSummary: AccountSummary }) {
   const { isExample } = useApp();
-  const [scope, setScope] = useState(() => getDefaultScope(summary.positions));
+  const [scope, setScope] = useState(() => getDefaultScope(liveSummary.positions));
   const fields = useCoverRatioFields();
   const { ratio } = fields;
   const isPreset = COVER_PRESETS.some(({ value }) => value === fields.coverPercent);
   const guard = useDiscardGuard(ratio !== null && !isPreset && !isExample);
-  const { saveChanges, isSaving } = useSaveCovers(guard.closeEditor);
+  const { summary, saveChanges, isSaving } = useSaveCovers(liveSummary, guard.closeEditor);
 
   const { eligible, skipped, currentItems } = useMemo(() => {
     const groups = partitionPositions(summary.positions, scope);
@@ -77,7 +77,11 @@ export function BulkCoverEditor({ summary }: { summary: AccountSummary }) {
             />
           </Stack>
           <View>
-            <FundsChange before={summary.funds} after={proposal?.fundsAfter ?? summary.funds} />
+            <FundsChangeRows
+              isFreeFundsShown={false}
+              before={summary.funds}
+              after={proposal?.fundsAfter ?? summary.funds}
+            />
           </View>
           <BulkCoverNotes proposal={proposal} skipped={skipped} />
           {eligible.length > 0 && <SectionHeader title={proposal ? 'New cover' : 'Cover now'} />}

@@ -1,11 +1,9 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { proposeCoverReduction } from '../../../domain/cover/bulk-cover';
-import { formatMoney } from '../../../format/money';
 import { formatPercent } from '../../../format/ratios';
 import { formatCount } from '../../../format/text';
 import { spacing } from '../../../theme/layout';
-import { ChangeRow } from '../../components/ChangeRow';
 import { HeroFigure } from '../../components/HeroFigure';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
@@ -15,17 +13,17 @@ import { Text } from '../../components/Text';
 import { useAppState } from '../../hooks/use-app';
 import type { ScreenProps } from '../../navigation/routes';
 import { FiguresNotice } from '../../shared/FiguresNotice';
+import { FundsChangeRows } from '../../shared/FundsChangeRows';
 import { NoFigures } from '../../shared/NoFigures';
 import { SaveButton } from '../../shared/SaveButton';
 import { COVER_CHANGE_LIST_PROPS, type CoverChangeItem } from './CoverChangeRow';
-import { FundsChange } from './FundsChange';
 import { NoReduction } from './NoReduction';
 import { useSaveCovers } from './use-save-covers';
 
 export function ReduceCoversScreen({ navigation }: ScreenProps<'ReduceCovers'>) {
-  const summary = useAppState((state) => state.summary);
+  const liveSummary = useAppState((state) => state.summary);
+  const { summary, saveChanges, isSaving } = useSaveCovers(liveSummary, () => navigation.goBack());
   const reduction = useMemo(() => summary && proposeCoverReduction(summary), [summary]);
-  const { saveChanges, isSaving } = useSaveCovers(() => navigation.goBack());
 
   if (!summary || !reduction) {
     return (
@@ -59,12 +57,7 @@ export function ReduceCoversScreen({ navigation }: ScreenProps<'ReduceCovers'>) 
             caption="The least that ends your shortfall. Your positions and your risk at IG stay the same."
           />
           <View>
-            <FundsChange before={summary.funds} after={fundsAfter} />
-            <ChangeRow
-              label="Free to trade"
-              before={formatMoney(summary.funds.freeFunds)}
-              after={formatMoney(fundsAfter.freeFunds)}
-            />
+            <FundsChangeRows before={summary.funds} after={fundsAfter} />
           </View>
           {belowMarginCount > 0 && (
             <Text variant="small" tone="muted">

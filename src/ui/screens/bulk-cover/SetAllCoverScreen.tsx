@@ -9,7 +9,7 @@ export function SetAllCoverScreen() {
   const summary = useAppState((state) => state.summary);
   const accountKey = useAppState(selectAccountKey);
   if (summary && summary.positions.length > 0) {
-    return <BulkCoverEditor key={accountKey} summary={summary} />;
+    return <BulkCoverEditor key={accountKey} liveSummary={summary} />;
   }
   return (
     <Screen>

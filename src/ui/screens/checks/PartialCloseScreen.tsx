@@ -6,23 +6,22 @@ import { formatTrimmedMoney } from '../../../format/money';
 import { formatCoverPercent } from '../../../format/ratios';
 import { saveCovers } from '../../../state/covers';
 import { Card } from '../../components/Card';
+import { CardGroup } from '../../components/CardGroup';
 import { ChangeRow } from '../../components/ChangeRow';
 import { Screen } from '../../components/Screen';
 import { useShowToast } from '../../components/ToastProvider';
-import { useApp, useAppState } from '../../hooks/use-app';
-import { useSave } from '../../hooks/use-save';
+import { useApp } from '../../hooks/use-app';
 import type { ScreenProps } from '../../navigation/routes';
+import { FundsChangeRows } from '../../shared/FundsChangeRows';
 import { SaveButton } from '../../shared/SaveButton';
 import { CheckIntro } from './CheckIntro';
-import { ChoiceGroup } from './ChoiceGroup';
-import { FundsChangeRows } from './FundsChangeRows';
 import { ResolvedCheck } from './ResolvedCheck';
+import { useCheckFix } from './use-check-fix';
 
-export function PartialCloseScreen({ route, navigation }: ScreenProps<'PartialClose'>) {
+export function PartialCloseScreen({ route }: ScreenProps<'PartialClose'>) {
   const { dealId } = route.params;
   const app = useApp();
-  const summary = useAppState((state) => state.summary);
-  const { save, isSaving } = useSave();
+  const { summary, saveFix, isSaving } = useCheckFix();
   const showToast = useShowToast();
   const [shouldKeepPercent, setShouldKeepPercent] = useState(true);
   const check = summary?.checks
@@ -40,12 +39,10 @@ export function PartialCloseScreen({ route, navigation }: ScreenProps<'PartialCl
   const preview = previewCoverFix(summary, position, amount);
 
   const saveChoice = () =>
-    save(
+    saveFix(
       () => saveCovers(app, [{ dealId, amount }]),
-      () => {
-        showToast({ message: `${formatTrimmedMoney(amount)} is behind ${deal.instrument.name}` });
-        navigation.goBack();
-      },
+      () =>
+        showToast({ message: `${formatTrimmedMoney(amount)} is behind ${deal.instrument.name}` }),
     );
 
   return (
@@ -54,7 +51,7 @@ export function PartialCloseScreen({ route, navigation }: ScreenProps<'PartialCl
         title={deal.instrument.name}
         message={`It went from ${formatDealSize(previousSize)} to ${formatDealSize(deal.size)}. How much should stay behind it?`}
       />
-      <ChoiceGroup label="Cover to keep">
+      <CardGroup label="Cover to keep">
         <Card
           label={'Keep the same cover\u00A0%'}
           detail="Shrinks with the position"
@@ -69,7 +66,7 @@ export function PartialCloseScreen({ route, navigation }: ScreenProps<'PartialCl
           isSelected={!shouldKeepPercent}
           onPress={() => setShouldKeepPercent(false)}
         />
-      </ChoiceGroup>
+      </CardGroup>
       <View>
         {cover.ratios && preview.cover.ratios && (
           <ChangeRow

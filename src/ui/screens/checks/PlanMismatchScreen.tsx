@@ -7,22 +7,21 @@ import { formatTrimmedMoney } from '../../../format/money';
 import { formatCoverPercent } from '../../../format/ratios';
 import { cancelPlan, linkPlan } from '../../../state/plans';
 import { Card } from '../../components/Card';
+import { CardGroup } from '../../components/CardGroup';
 import { ChangeRow } from '../../components/ChangeRow';
 import { Screen } from '../../components/Screen';
-import { useApp, useAppState } from '../../hooks/use-app';
-import { useSave } from '../../hooks/use-save';
+import { useApp } from '../../hooks/use-app';
 import type { ScreenProps } from '../../navigation/routes';
+import { FundsChangeRows } from '../../shared/FundsChangeRows';
 import { SaveButton } from '../../shared/SaveButton';
 import { CheckIntro } from './CheckIntro';
-import { ChoiceGroup } from './ChoiceGroup';
-import { FundsChangeRows } from './FundsChangeRows';
 import { ResolvedCheck } from './ResolvedCheck';
+import { useCheckFix } from './use-check-fix';
 
-export function PlanMismatchScreen({ route, navigation }: ScreenProps<'PlanMismatch'>) {
+export function PlanMismatchScreen({ route }: ScreenProps<'PlanMismatch'>) {
   const { planId } = route.params;
   const app = useApp();
-  const summary = useAppState((state) => state.summary);
-  const { save, isSaving } = useSave();
+  const { summary, saveFix, isSaving } = useCheckFix();
   const [shouldLink, setShouldLink] = useState(true);
   const check = summary?.checks
     .filter((candidate) => candidate.kind === 'planSizeMismatch')
@@ -41,10 +40,7 @@ export function PlanMismatchScreen({ route, navigation }: ScreenProps<'PlanMisma
   );
 
   const saveChoice = () =>
-    save(
-      () => (shouldLink ? linkPlan(app, planId, deal.dealId) : cancelPlan(app, planId)),
-      () => navigation.goBack(),
-    );
+    saveFix(() => (shouldLink ? linkPlan(app, planId, deal.dealId) : cancelPlan(app, planId)));
 
   return (
     <Screen
@@ -60,10 +56,10 @@ export function PlanMismatchScreen({ route, navigation }: ScreenProps<'PlanMisma
         title={plan.marketName}
         message={`You planned ${plannedSize}, and ${formatSize(deal, account.type, plan)} opened at IG. Is it the same trade?`}
       />
-      <ChoiceGroup label="What happens to the plan">
+      <CardGroup label="What happens to the plan">
         <Card
           label="Yes, link them"
-          detail="The plan’s amount becomes its cover"
+          detail="This amount becomes its cover"
           value={formatTrimmedMoney(amount)}
           isSelected={shouldLink}
           onPress={() => setShouldLink(true)}
@@ -74,7 +70,7 @@ export function PlanMismatchScreen({ route, navigation }: ScreenProps<'PlanMisma
           isSelected={!shouldLink}
           onPress={() => setShouldLink(false)}
         />
-      </ChoiceGroup>
+      </CardGroup>
       <View>
         {preview.cover.ratios && (
           <ChangeRow

@@ -8,15 +8,15 @@ import { formatTrimmedMoney } from '../../../format/money';
 import { formatPrice } from '../../../format/prices';
 import { resolveRoll } from '../../../state/covers';
 import { Card } from '../../components/Card';
+import { CardGroup } from '../../components/CardGroup';
 import { Screen } from '../../components/Screen';
-import { useApp, useAppState } from '../../hooks/use-app';
-import { useSave } from '../../hooks/use-save';
+import { useApp } from '../../hooks/use-app';
 import type { ScreenProps } from '../../navigation/routes';
+import { FundsChangeRows } from '../../shared/FundsChangeRows';
 import { SaveButton } from '../../shared/SaveButton';
 import { CheckIntro } from './CheckIntro';
-import { ChoiceGroup } from './ChoiceGroup';
-import { FundsChangeRows } from './FundsChangeRows';
 import { ResolvedCheck } from './ResolvedCheck';
+import { useCheckFix } from './use-check-fix';
 
 type RollChoice = { kind: 'carry'; dealId: string } | { kind: 'release' };
 
@@ -27,11 +27,10 @@ function formatCandidate({ position, terms }: PositionValuation, accountType: Ac
   };
 }
 
-export function RollScreen({ route, navigation }: ScreenProps<'Roll'>) {
+export function RollScreen({ route }: ScreenProps<'Roll'>) {
   const { dealId } = route.params;
   const app = useApp();
-  const summary = useAppState((state) => state.summary);
-  const { save, isSaving } = useSave();
+  const { summary, saveFix, isSaving } = useCheckFix();
   const [choice, setChoice] = useState<RollChoice | null>(null);
   const detachedCover = summary?.detachedCovers.find(({ cover }) => cover.dealId === dealId);
   if (!summary || !detachedCover?.rollCandidates.length) return <ResolvedCheck />;
@@ -47,10 +46,7 @@ export function RollScreen({ route, navigation }: ScreenProps<'Roll'>) {
   const funds = hasChoice ? previewRollFix(summary, detachedCover, successor) : summary.funds;
 
   const saveChoice = () =>
-    save(
-      () => resolveRoll(app, dealId, successor?.position.dealId ?? null),
-      () => navigation.goBack(),
-    );
+    saveFix(() => resolveRoll(app, dealId, successor?.position.dealId ?? null));
 
   return (
     <Screen
@@ -67,7 +63,7 @@ export function RollScreen({ route, navigation }: ScreenProps<'Roll'>) {
         title={cover.position.name}
         message={`The ${formatExpiry(cover.position.expiry)} contract closed with ${formatTrimmedMoney(amount)} behind it. Where should that go?`}
       />
-      <ChoiceGroup label="Where the cover goes">
+      <CardGroup label="Where the cover goes">
         {rollCandidates.map((candidate) => (
           <Card
             key={candidate.position.dealId}
@@ -82,7 +78,7 @@ export function RollScreen({ route, navigation }: ScreenProps<'Roll'>) {
           isSelected={isRelease}
           onPress={() => setChoice({ kind: 'release' })}
         />
-      </ChoiceGroup>
+      </CardGroup>
       <View>
         <FundsChangeRows before={summary.funds} after={funds} />
       </View>

@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import Lock from 'lucide-react-native/icons/lock';
 import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -28,7 +28,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [problem, setProblem] = useState<Problem | null>(null);
   const form = useForm<Credentials>({
-    resolver: valibotResolver(CredentialsSchema),
+    resolver: standardSchemaResolver(CredentialsSchema),
     defaultValues: { environment, username: '', password: '', apiKey: '' },
   });
   const { isSubmitting } = form.formState;

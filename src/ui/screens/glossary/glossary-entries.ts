@@ -106,6 +106,8 @@ export const DEFINITIONS_BY_TOPIC: Record<GlossaryTopic, Record<string, string>>
   plans: {
     Plan: 'A trade you have sized here and will open at IG yourself. It sets no money aside until it is matched.',
     Size: 'How much you deal: an amount a point for a spread bet, or contracts or shares for a CFD. A plan’s size is rounded down.',
+    Spread:
+      'The gap between the buy and sell prices, which a new position shows as a loss. A plan lists it, and takes it from free to trade, when it is 1% of the amount or more.',
     'Minimum size': 'The smallest deal that IG accepts in a market.',
     Matched:
       'A new position has the plan’s market, direction and size, so the plan’s amount became its cover.',

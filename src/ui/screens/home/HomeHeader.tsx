@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
   },
   // The button's touch target is wider than its icon, and the text may use the spare width.
-  time: { flexShrink: 1, marginRight: -spacing.md, pointerEvents: 'none' },
+  time: { flexShrink: 1, marginRight: -spacing.md },
 });

@@ -5,7 +5,6 @@ import { Stack } from '../../components/Stack';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { NoFigures } from '../../shared/NoFigures';
 import { useTabState } from '../../shared/use-tab-state';
-import { ProblemBanner } from '../../shared/ProblemBanner';
 import { ChecksSection } from './ChecksSection';
 import { ClosestPositions } from './ClosestPositions';
 import { CoverOffer } from './CoverOffer';
@@ -17,16 +16,17 @@ import { MarginRows } from './MarginRows';
 import { NoPositionsSection } from './NoPositionsSection';
 import { NoticeBanners } from './NoticeBanners';
 import { OrdersSection } from './OrdersSection';
+import { SyncProblem } from './SyncProblem';
 
 function HomeFigures({ summary }: { summary: AccountSummary }) {
   const { positions, orders, unreadablePositionCount, account } = summary.valuation;
   const hasDeals = positions.length + orders.length + unreadablePositionCount > 0;
   return (
     <>
+      <SyncProblem />
       <MarginCallBanner summary={summary} />
-      <ProblemBanner />
-      <NoticeBanners currency={account.currency} />
       <FundsSection summary={summary} />
+      <NoticeBanners currency={account.currency} />
       <CoverOffer summary={summary} />
       <Stack gap={hasDeals ? spacing.md : 0}>
         {hasDeals ? <DistanceSection risk={summary.risk} /> : <NoPositionsSection />}

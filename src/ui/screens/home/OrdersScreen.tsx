@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { isPositive } from 'dinero.js';
+import { isPositive, isZero } from 'dinero.js';
 import { View } from 'react-native';
 import type { AccountSummary } from '../../../domain/account-summary';
 import { sortOrdersByUrgency } from '../../../domain/valuation/order-sort';
+import { formatOrderAmount } from '../../../format/check-text';
 import { formatMoney } from '../../../format/money';
+import { formatCount } from '../../../format/text';
+import { spacing } from '../../../theme/layout';
 import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { ListScreen } from '../../components/ListScreen';
@@ -11,7 +14,6 @@ import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
-import { spacing } from '../../../theme/layout';
 import { useAppState } from '../../hooks/use-app';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import { FiguresNotice } from '../../shared/FiguresNotice';
@@ -22,6 +24,9 @@ import { OrderRow } from './OrderRow';
 function OrdersHeader({ summary }: { summary: AccountSummary }) {
   const navigation = useNavigation();
   const { orderShortfall, totalAboveMargin, netFreeFunds, freeFundsAfterOrders } = summary.funds;
+  const { orderMargin } = summary.valuation.marginComparison;
+  const isLowerBound = !freeFundsAfterOrders.isKnown;
+  const isMarginUnknown = isLowerBound && isZero(orderMargin);
   const hasSpareCover = isPositive(totalAboveMargin);
   const changeCover = {
     label: 'Review your cover',
@@ -33,20 +38,20 @@ function OrdersHeader({ summary }: { summary: AccountSummary }) {
       {orderShortfall && (
         <Banner
           status="warning"
-          title={`${formatMoney(orderShortfall)} short after orders`}
-          message={`You can narrow the gap with fewer orders${hasSpareCover ? ', less cover' : ''} or a deposit at IG.`}
+          title={`${formatOrderAmount(orderShortfall, isLowerBound)} short after orders`}
+          message={`Fewer orders${hasSpareCover ? ', less cover' : ''} or a deposit at IG would narrow the gap.`}
           action={hasSpareCover ? changeCover : undefined}
         />
       )}
       <View>
         <Row label="Free now" value={formatMoney(netFreeFunds)} />
         <Row
-          label={freeFundsAfterOrders.isKnown ? 'Margin for orders' : 'Known margin for orders'}
-          value={formatMoney(summary.valuation.marginComparison.orderMargin)}
+          label="Margin for orders"
+          value={isMarginUnknown ? 'Unknown' : formatOrderAmount(orderMargin, isLowerBound)}
         />
         <FreeAfterOrdersRow summary={summary} />
       </View>
-      <SectionHeader title="Nearest to opening" />
+      <SectionHeader title={formatCount(summary.valuation.orders.length, 'order')} />
     </Stack>
   );
 }

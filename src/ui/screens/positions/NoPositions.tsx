@@ -16,11 +16,15 @@ export function NoPositions({ unreadableCount }: { unreadableCount: number }) {
           icon={TriangleAlert}
           title={`${formatCount(unreadableCount, 'position')} couldn’t be read`}
           message="IG’s reply was incomplete. Check your positions at IG."
+          action={{
+            label: 'See what’s affected',
+            onPress: () => navigation.navigate('UnreadableRows'),
+          }}
         />
       ) : (
         <EmptyState
           title="No open positions"
-          message="Positions that you open at IG appear here by themselves."
+          message="Positions you open at IG appear here."
           action={{ label: 'Plan a trade', onPress: openPlan }}
         />
       )}

@@ -15,7 +15,7 @@ import { getProfitLossTone } from '../../shared/position-row-content';
 
 const BANNER_BY_STATE = {
   marginCall: { status: 'warning', title: 'On margin call' },
-  closeOut: { status: 'danger', title: 'At close-out' },
+  closeOut: { status: 'danger', title: 'Close-out level reached' },
 } as const;
 
 function Totals({ summary: { exposure, funds, valuation, risk } }: { summary: AccountSummary }) {

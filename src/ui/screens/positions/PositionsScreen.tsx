@@ -5,6 +5,7 @@ import { sortPositions, type PositionSortKey } from '../../../domain/position-so
 import { selectAccountKey } from '../../../state/app-state';
 import { ListScreen } from '../../components/ListScreen';
 import { Screen } from '../../components/Screen';
+import { SplitLine } from '../../components/SplitLine';
 import { TabHeader } from '../../components/TabHeader';
 import { useAppState } from '../../hooks/use-app';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
@@ -43,10 +44,10 @@ function PositionList({ summary }: { summary: AccountSummary }) {
         </>
       }
       listFooter={
-        <>
-          <ExplainButton topic="distances" label="About distances" />
-          <ExplainButton topic="cover" label="About cover and exposure" />
-        </>
+        <SplitLine
+          start={<ExplainButton topic="cover" label="About cover" />}
+          end={<ExplainButton topic="distances" label="About distances" />}
+        />
       }
     />
   );

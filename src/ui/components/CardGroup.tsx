@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../theme/layout';
 
-/** A radio group of `Card`s. */
-export function ChoiceGroup({ label, children }: { label: string; children: ReactNode }) {
+import { spacing } from '../../theme/layout';
+
+/** A radio group of cards. */
+export function CardGroup({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {children}
