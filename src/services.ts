@@ -69,7 +69,10 @@ export interface DeviceLock {
   requestUnlock(promptMessage: string): Promise<UnlockResult>;
 }
 
-export type AlertTarget = { screen: 'home' } | { screen: 'position'; dealId: string };
+export type AlertTarget = ({ screen: 'home' } | { screen: 'position'; dealId: string }) & {
+  /** The account that raised the alert. Absent when the notification's data is unreadable. */
+  accountKey?: string;
+};
 
 export interface AlertMessage {
   title: string;

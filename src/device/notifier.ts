@@ -5,14 +5,16 @@ import type { AlertTarget, Notifier } from '../services';
 
 const CHANNEL_ID = 'margin-alerts';
 
-const alertTargetSchema = v.variant('screen', [
-  v.object({ screen: v.literal('home') }),
-  v.object({ screen: v.literal('position'), dealId: v.pipe(v.string(), v.nonEmpty()) }),
+const accountKey = v.optional(v.string());
+
+const AlertTargetSchema = v.variant('screen', [
+  v.object({ screen: v.literal('home'), accountKey }),
+  v.object({ screen: v.literal('position'), dealId: v.pipe(v.string(), v.nonEmpty()), accountKey }),
 ]);
 
 /** Notification data crosses a process boundary and can come from an older version of the app. */
 function parseAlertTarget(response: Notifications.NotificationResponse): AlertTarget {
-  const result = v.safeParse(alertTargetSchema, response.notification.request.content.data);
+  const result = v.safeParse(AlertTargetSchema, response.notification.request.content.data);
   return result.success ? result.output : { screen: 'home' };
 }
 

@@ -44,7 +44,10 @@ describe('content', () => {
     const { alerts, syncWithBalance } = await launchWithAlerts(['marginCall']);
     await syncWithBalance(MARGIN_CALL_BALANCE);
     expect(alerts).toMatchObject([
-      { title: 'Your account is on margin call', target: { screen: 'home' } },
+      {
+        title: 'Your account is on margin call',
+        target: { screen: 'home', accountKey: 'live:ABC12' },
+      },
     ]);
   });
 
@@ -55,7 +58,7 @@ describe('content', () => {
       {
         title: 'FTSE 100 is near close-out',
         body: 'A move of 3.5% in FTSE 100 alone would reach close-out.',
-        target: { screen: 'position', dealId: 'POSITION1' },
+        target: { screen: 'position', dealId: 'POSITION1', accountKey: 'live:ABC12' },
       },
     ]);
   });
@@ -69,7 +72,7 @@ describe('content', () => {
       {
         title: 'Your account is near close-out',
         body: 'A move of 12.8% against you in all markets would reach it if your pending orders open. The nearest position is FTSE 100.',
-        target: { screen: 'home' },
+        target: { screen: 'home', accountKey: 'live:ABC12' },
       },
     ]);
   });
@@ -96,7 +99,7 @@ describe('content', () => {
     expect(alerts).toMatchObject([
       {
         title: 'Margin rate changed on FTSE 100',
-        target: { screen: 'position', dealId: 'POSITION1' },
+        target: { screen: 'position', dealId: 'POSITION1', accountKey: 'live:ABC12' },
       },
     ]);
   });

@@ -13,11 +13,11 @@ import { selectAccountKey } from './app-state';
 import { commitData, type AppStore } from './app-store';
 import { getPreviousDetails, recordSupersededDetails } from './superseded-details';
 
-function getAlertTarget(alert: Alert): AlertTarget {
+function getAlertTarget(alert: Alert, accountKey: AccountKey): AlertTarget {
   const isAccountAlert = alert.kind === 'nearCloseOut' && alert.scope === 'account';
   return alert.position && !isAccountAlert
-    ? { screen: 'position', dealId: alert.position.dealId }
-    : { screen: 'home' };
+    ? { screen: 'position', dealId: alert.position.dealId, accountKey }
+    : { screen: 'home', accountKey };
 }
 
 function recordShownAlerts(app: AppStore, throttleKeys: string[]): Promise<void> {
@@ -56,7 +56,7 @@ export async function showAlerts(
   try {
     for (const group of groupAlertsByKind(dueAlerts)) {
       const text = formatAlertGroup(group, data.connection.environment);
-      await notifier.showAlert({ ...text, target: getAlertTarget(group[0]) });
+      await notifier.showAlert({ ...text, target: getAlertTarget(group[0], accountKey) });
       shownAlerts.push(...group);
       const throttleKeys = group.map((alert) => getThrottleKey(accountKey, alert));
       await recordShownAlerts(app, throttleKeys);

@@ -4,6 +4,8 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import type { AlertTarget } from '../../services';
+import { switchToAlertAccount } from '../../state/alert-taps';
 import type { ExampleExit } from '../app/example-context';
 import { useApp } from '../hooks/use-app';
 import { RootStack } from './RootStack';
@@ -21,27 +23,29 @@ function getInitialRouteNames(
 }
 
 export function RootNavigator({ entry }: { entry: NavigatorEntry }) {
-  const { state, services } = useApp();
+  const app = useApp();
   const theme = useNavigationTheme();
   const navigation = useNavigationContainerRef<RootParams>();
   const [isReady, setIsReady] = useState(false);
   const [initialState] = useState(() => ({
-    routes: getInitialRouteNames(entry, state.getState().data.hasSeenWelcome).map((name) => ({
+    routes: getInitialRouteNames(entry, app.state.getState().data.hasSeenWelcome).map((name) => ({
       name,
     })),
   }));
 
   useEffect(() => {
     if (!isReady) return undefined;
-    return services.notifier.subscribeToAlertTaps((target) => {
+    const openAlert = async (tappedTarget: AlertTarget) => {
+      const target = await switchToAlertAccount(app, tappedTarget);
       if (target.screen === 'position') {
         // `navigate` would reuse an open Position screen and discard its typed text.
         navigation.dispatch(StackActions.push('Position', { dealId: target.dealId }));
       } else {
         navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
       }
-    });
-  }, [isReady, navigation, services]);
+    };
+    return app.services.notifier.subscribeToAlertTaps((target) => void openAlert(target));
+  }, [app, isReady, navigation]);
 
   return (
     <NavigationContainer
