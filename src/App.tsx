@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
+import { EXAMPLE_PLAN_DRAFT } from './example/example-data';
 import { createExampleServices } from './example/example-services';
 import type { Services } from './services';
 import { createAppStore } from './state/app-store';
@@ -38,6 +39,7 @@ export function App({ services, onReady }: AppProps) {
   const exampleControls = useMemo(
     (): ExampleControls => ({
       exampleApp,
+      examplePlanDraft: EXAMPLE_PLAN_DRAFT,
       openExample: () => setView('example'),
       leaveExample: (exit) => {
         setView(exit);

@@ -1,5 +1,6 @@
 import { createAccountKey } from '../domain/account';
 import { applyCoverEdits } from '../domain/cover/cover-edits';
+import type { PlanDraft } from '../domain/plan/market-options';
 import type { Plan } from '../domain/plan/plan';
 import { EMPTY_ACCOUNT_DATA, EMPTY_STORED_DATA, type StoredData } from '../domain/stored-data';
 import type { Timestamp } from '../domain/time';
@@ -30,6 +31,11 @@ const MATCHED_PLAN: Plan = {
   createdAt: EXAMPLE_OPENED_AT,
   status: 'matched',
   matchedDealId: 'POSITION4',
+};
+
+export const EXAMPLE_PLAN_DRAFT: PlanDraft = {
+  market: EXAMPLE_MARKETS.gold.details.instrument,
+  amountText: '1,000',
 };
 
 export function createExampleData(now: Timestamp): StoredData {

@@ -51,6 +51,11 @@ export function formatTrimmedMoney(money: Money): string {
   return convertMoneyToDecimal(money).isInteger() ? formatShortMoney(money) : formatMoney(money);
 }
 
+/** "4,000.50": the text of an amount field, which draws the symbol itself. */
+export function formatAmountEntry(money: Money): string {
+  return formatTrimmedMoney(money).replace(getCurrencySymbol(getCurrencyCode(money)), '');
+}
+
 /** "£4,210": rounded towards negative infinity, so that funds are never overstated. */
 export function formatShortMoney(money: Money): string {
   return formatAmount(money, { minDecimals: 0, maxDecimals: 0, rounding: 'floor' });

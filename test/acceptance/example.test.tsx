@@ -6,7 +6,7 @@ import { createTestEnvironment } from '../harness/test-environment';
 const SAMPLE_TEXT_BY_TAB = {
   Home: '£16,000.00',
   Positions: 'GSK PLC',
-  Plan: 'Matched',
+  Plan: 'Exposure £3,990.01',
   Account: '30-day total and history',
 };
 

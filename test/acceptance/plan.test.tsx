@@ -1,9 +1,17 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { chooseSearchedMarket, planGold, selectAccountById } from '../harness/plan-actions';
-import { advanceClock, press, renderConnectedApp, typeInField } from '../harness/render-app';
+import {
+  advanceClock,
+  openTab,
+  press,
+  pullToRefresh,
+  renderConnectedApp,
+  typeInField,
+} from '../harness/render-app';
 import { listRequests } from '../harness/store-helpers';
 
 const TESLA_EPIC = 'UD.D.TSLA.DAILY.IP';
+const OLD_QUOTE_AGE_MS = 6 * 60_000;
 
 async function chooseTesla(environment) {
   await chooseSearchedMarket(environment, 'tesla', /^Tesla Inc/);
@@ -50,11 +58,65 @@ test('a refresh replaces the quote of a market that is not held', async () => {
   expect(await screen.findByText('Daily · buy at 40,044')).toBeOnTheScreen();
 });
 
-test('a quote older than five minutes is labelled as old', async () => {
+test('pull to refresh replaces the quote of a market that is not held', async () => {
   const environment = await renderConnectedApp({ fixture: 'default' });
   await chooseTesla(environment);
-  await advanceClock(environment, 6 * 60_000);
-  expect(screen.getByText(/^Old price from/)).toBeOnTheScreen();
+  environment.ig.setPrice({ epic: TESLA_EPIC, level: 40000 });
+  await pullToRefresh();
+  expect(await screen.findByText('Daily · buy at 40,044')).toBeOnTheScreen();
+});
+
+describe('a quote older than five minutes', () => {
+  async function planTeslaOffline() {
+    const environment = await renderConnectedApp({ fixture: 'default' });
+    await chooseTesla(environment);
+    await typeInField('Amount', '5000');
+    environment.ig.injectFault({ name: 'offline' });
+    await advanceClock(environment, OLD_QUOTE_AGE_MS);
+    await screen.findByRole('button', { name: 'Try again' });
+  }
+
+  test('is requested again', async () => {
+    const environment = await renderConnectedApp({ fixture: 'default' });
+    await chooseTesla(environment);
+    environment.ig.setPrice({ epic: TESLA_EPIC, level: 40000 });
+    await advanceClock(environment, OLD_QUOTE_AGE_MS);
+    expect(await screen.findByText('Daily · buy at 40,044')).toBeOnTheScreen();
+  });
+
+  test('is not requested while another tab is selected', async () => {
+    const environment = await renderConnectedApp({ fixture: 'default' });
+    await chooseTesla(environment);
+    await openTab('Home');
+    environment.ig.clearRequests();
+    await advanceClock(environment, OLD_QUOTE_AGE_MS);
+    expect(listRequests(environment.ig, 'marketDetails')).toHaveLength(0);
+  });
+
+  test('is labelled as old when it cannot be replaced', async () => {
+    await planTeslaOffline();
+    expect(screen.getByText(/^Old price from/)).toBeOnTheScreen();
+  });
+
+  test('gives no plan to save', async () => {
+    await planTeslaOffline();
+    expect(screen.queryByText('Save plan')).not.toBeOnTheScreen();
+  });
+
+  test('can be replaced by a typed price', async () => {
+    await planTeslaOffline();
+    await press('Type a price');
+    await typeInField('Opening price', '44,000');
+    expect(screen.getByText('Save plan')).toBeOnTheScreen();
+  });
+
+  test('gives no size for a held market either', async () => {
+    const environment = await renderConnectedApp();
+    await planGold('1000');
+    environment.ig.injectFault({ name: 'offline' });
+    await advanceClock(environment, OLD_QUOTE_AGE_MS);
+    expect(screen.getByText('Needs a new price')).toBeOnTheScreen();
+  });
 });
 
 test('a failed quote can be requested again', async () => {
@@ -96,10 +158,24 @@ test('an unreadable typed price gives no size', async () => {
   expect(screen.queryByText('Save plan')).not.toBeOnTheScreen();
 });
 
-test('an account switch clears the market and the amount', async () => {
+test('the amount is grouped when its field loses the focus', async () => {
+  await renderConnectedApp();
+  await planGold('1250,5');
+  fireEvent(screen.getByLabelText('Amount'), 'blur');
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1,250.50');
+});
+
+test('an account switch clears the market', async () => {
   const environment = await renderConnectedApp({ fixture: 'default' });
   await planGold('1000');
   await selectAccountById(environment, 'CFD34');
   expect(screen.getByText('Choose a market')).toBeOnTheScreen();
+});
+
+test('an account switch clears the amount', async () => {
+  const environment = await renderConnectedApp({ fixture: 'default' });
+  await planGold('1000');
+  await selectAccountById(environment, 'CFD34');
+  await selectAccountById(environment, 'ABC12');
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('');
 });

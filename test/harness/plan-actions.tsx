@@ -7,7 +7,7 @@ export const GOLD_EPIC = 'CS.D.USCGC.TODAY.IP';
 
 export async function openMarketSearch() {
   await openTab('Plan');
-  await press(/^Choose a market/);
+  await press(/^Choose a market|, Change$/);
   await screen.findByLabelText('Search markets');
 }
 

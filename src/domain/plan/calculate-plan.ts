@@ -16,6 +16,7 @@ import { valuePosition, type PositionValuation } from '../valuation/position-val
 import { calculatePlanDistance, type PlanDistance } from './plan-distance';
 import { findPlanRefusal, type PlanRefusal } from './plan-refusal';
 import { calculateSize } from './plan-size';
+import { calculateSpreadCost } from './plan-spread';
 import { calculatePlanMargin, createPlanTerms, type PlanTerms, type PlanTrade } from './plan-terms';
 
 export interface PlanInput extends PlanTrade {
@@ -40,6 +41,8 @@ export interface PlanPreview {
   margin: Money;
   /** The value is null when even a fall to zero loses less than `amount`. */
   coverEndPrice: Figure<Decimal | null>;
+  /** Null when it is not material. Otherwise `freeFundsAfter` is net of it. */
+  spreadCost: Money | null;
   freeFundsBefore: Money;
   freeFundsAfter: Money;
   shortfallAfter: Money | null;
@@ -74,9 +77,13 @@ function valuePlannedPosition(terms: PlanTerms, size: Decimal): PositionValuatio
   return valuePosition(position, dealTerms, terms.filledSize, undefined);
 }
 
-function previewFunds({ freeFunds, netFreeFunds }: FreeFunds, amount: Money, exposure: Money) {
+function previewFunds(
+  { freeFunds, netFreeFunds }: FreeFunds,
+  { amount, exposure, spreadCost }: Pick<PlanPreview, 'amount' | 'exposure' | 'spreadCost'>,
+) {
   // The amount includes the margin, and cover is capped at the exposure.
-  const netAfter = subtract(netFreeFunds, minimum([amount, exposure]));
+  const netAfterCover = subtract(netFreeFunds, minimum([amount, exposure]));
+  const netAfter = spreadCost ? subtract(netAfterCover, spreadCost) : netAfterCover;
   return {
     freeFundsBefore: freeFunds,
     freeFundsAfter: clampToZero(netAfter),
@@ -101,6 +108,7 @@ export function calculatePlan(input: PlanInput, context: PlanContext): PlanResul
   const exposure = createMoney(size.times(numerator).dividedBy(denominator), accountCurrency);
   const margin = calculatePlanMargin(terms, size);
   const { quote } = input.market;
+  const spreadCost = calculateSpreadCost({ terms, quote, amount, exposure });
   const position = valuePlannedPosition(terms, size);
   const rateKey = getFundingRateKey({ ...terms.details.instrument, direction: terms.direction });
   const rate = context.fundingRates.find((stored) => getFundingRateKey(stored) === rateKey);
@@ -113,7 +121,8 @@ export function calculatePlan(input: PlanInput, context: PlanContext): PlanResul
       exposure,
       margin,
       coverEndPrice: calculateCoverEndPrice(position, amount),
-      ...previewFunds(context.freeFunds, amount, exposure),
+      spreadCost,
+      ...previewFunds(context.freeFunds, { amount, exposure, spreadCost }),
       marginCallDistance: calculatePlanDistance({ terms, quote, size, margin }, context.risk),
       holdingCost: calculateHoldingCost(position, rate),
       position,

@@ -1,13 +1,14 @@
 import { buildInstrument, buildPosition } from '../../../test/builders/domain';
-import { listMarketOptions } from './market-options';
+import { listHeldMarkets, listMarketOptions } from './market-options';
 
 const FTSE = buildInstrument({ epic: 'FTSE' });
 const FUTURE = buildInstrument({ epic: 'FUTURE', expiry: 'MAR-27' });
 const GOLD = buildInstrument({ epic: 'GOLD', name: 'Spot Gold' });
 const POSITIONS = [FTSE, GOLD, FTSE].map((instrument) => buildPosition({ instrument }));
+const HELD_MARKETS = listHeldMarkets({ positions: POSITIONS, orders: [] });
 
 function listEpics(searchResults, searchTerm) {
-  const { heldMarkets, otherMarkets } = listMarketOptions(POSITIONS, searchResults, searchTerm);
+  const { heldMarkets, otherMarkets } = listMarketOptions(HELD_MARKETS, searchResults, searchTerm);
   return [heldMarkets, otherMarkets].map((markets) => markets.map(({ epic }) => epic));
 }
 

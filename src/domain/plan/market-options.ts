@@ -1,9 +1,15 @@
 import { indexBy } from '../collections';
-import type { Deal } from '../deal';
 import { isLinearInstrument, type MarketSearchResult } from '../market';
+import type { AccountSnapshot } from '../stored-data';
 
 /** Enough to name a market before its details have arrived. */
 export type MarketChoice = Pick<MarketSearchResult, 'epic' | 'name' | 'expiry'>;
+
+/** The entries that the planner opens with. */
+export interface PlanDraft {
+  market: MarketChoice;
+  amountText: string;
+}
 
 export interface MarketOptions {
   heldMarkets: MarketSearchResult[];
@@ -20,27 +26,30 @@ function matchesSearchTerm({ name }: MarketSearchResult, searchTerm: string): bo
   return words.every((word) => name.toLowerCase().includes(word));
 }
 
+/** Returns each held or ordered market that can be planned, once. */
+export function listHeldMarkets({
+  positions,
+  orders,
+}: Pick<AccountSnapshot, 'positions' | 'orders'>): MarketSearchResult[] {
+  const markets = [...positions, ...orders].map(
+    ({ instrument: { epic, name, type, expiry }, quote }) => ({ epic, name, type, expiry, quote }),
+  );
+  return removeDuplicates(markets).filter(isLinearInstrument);
+}
+
 /**
  * Offers the held markets first: all of them for an empty `searchTerm`, otherwise those that
- * match it by name or that IG found. Markets that cannot be planned are left out.
+ * match it by name or that IG found. Results that cannot be planned are left out.
  */
 export function listMarketOptions(
-  deals: readonly Deal[],
+  allHeldMarkets: readonly MarketSearchResult[],
   searchResults: readonly MarketSearchResult[],
   searchTerm: string,
 ): MarketOptions {
   const resultEpics = new Set(searchResults.map((market) => market.epic));
-  const heldMarkets = removeDuplicates(
-    deals.map(({ instrument: { epic, name, type, expiry }, quote }) => ({
-      epic,
-      name,
-      type,
-      expiry,
-      quote,
-    })),
-  )
-    .filter(isLinearInstrument)
-    .filter((market) => resultEpics.has(market.epic) || matchesSearchTerm(market, searchTerm));
+  const heldMarkets = allHeldMarkets.filter(
+    (market) => resultEpics.has(market.epic) || matchesSearchTerm(market, searchTerm),
+  );
 
   const heldEpics = new Set(heldMarkets.map((market) => market.epic));
   const otherMarkets = removeDuplicates(searchResults)

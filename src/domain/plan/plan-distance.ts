@@ -5,7 +5,7 @@ import { convertMoneyToNumber, type Money } from '../money';
 import { calculatePlannedMarginCallDistance } from '../risk/account-distance';
 import { isApproximateDistance, type AccountRisk } from '../risk/account-risk';
 import type { Distance } from '../risk/distance';
-import { getClosingPrice, getOpeningPrice } from '../valuation/price';
+import { calculateClosingPrice } from './plan-spread';
 import type { PlanTerms } from './plan-terms';
 
 /** The whole-account distance to a margin call, without pending orders. */
@@ -13,14 +13,6 @@ export interface PlanDistance {
   before: Distance;
   after: Distance;
   isEstimate: boolean;
-}
-
-/** Applies the quoted spread to the plan's price, which the user may have typed. */
-function calculateClosingPrice({ details, direction, price }: PlanTerms, quote: Quote): Decimal {
-  const deal = { instrument: details.instrument, direction, quote };
-  const openingPrice = getOpeningPrice(deal);
-  const closingPrice = getClosingPrice(deal);
-  return openingPrice && closingPrice ? price.times(closingPrice).dividedBy(openingPrice) : price;
 }
 
 export function calculatePlanDistance(

@@ -1,5 +1,13 @@
 import type { QuotedMarket } from '../market';
 import type { AccountSnapshot } from '../stored-data';
+import { MINUTE_MS, type Timestamp } from '../time';
+
+const MAX_QUOTE_AGE_MS = 5 * MINUTE_MS;
+
+/** A plan is never sized from an old quote. */
+export function isQuoteOld(quotedAt: Timestamp | null, now: Timestamp): boolean {
+  return quotedAt !== null && now - quotedAt > MAX_QUOTE_AGE_MS;
+}
 
 /** Returns a held or ordered market from the last sync, or null when it has to be requested. */
 export function findSyncedMarket(snapshot: AccountSnapshot, epic: string): QuotedMarket | null {

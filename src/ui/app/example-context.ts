@@ -1,4 +1,5 @@
 import { createContext, useContext } from 'react';
+import type { PlanDraft } from '../../domain/plan/market-options';
 import type { AppStore } from '../../state/app-store';
 
 /** Where the user lands after leaving the example. */
@@ -6,6 +7,7 @@ export type ExampleExit = 'tabs' | 'connect';
 
 export interface ExampleControls {
   exampleApp: AppStore;
+  examplePlanDraft: PlanDraft;
   openExample: () => void;
   leaveExample: (exit: ExampleExit) => void;
 }

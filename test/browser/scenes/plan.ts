@@ -1,3 +1,7 @@
+import { generateFixture } from '../../../dev/ig-stand-in/fixtures/generate-fixture';
+
+const HOUR_MS = 3_600_000;
+
 async function chooseMarket({ openTab, press, getField }, searchText, name) {
   await openTab('Plan');
   await press('Choose a market');
@@ -14,15 +18,22 @@ async function planTrade(preview, searchText, name, amount) {
 const planGold = (preview, amount) => planTrade(preview, 'gold', 'Spot Gold', amount);
 const connectDefault = ({ connect }) => connect({ fixture: 'default', accountName: 'Spread bet' });
 
+/** An account whose second market is not held, and has a spread of 10%. */
+function buildWideSpreadFixture() {
+  const fixture = generateFixture({ positionCount: 1, marketCount: 2, timeMs: Date.now() });
+  Object.assign(fixture.accounts[0].marketDetails[1].snapshot, { bid: 450, offer: 500 });
+  return fixture;
+}
+
 export const scenes = {
   empty: async ({ connect, openTab, waitForText }) => {
     await connect();
     await openTab('Plan');
-    await waitForText('Saved plans');
+    await waitForText('How it works');
   },
   example: async (preview) => {
     await preview.openExample();
-    await planGold(preview, '1,000');
+    await preview.openTab('Plan');
     await preview.waitForText('Connect to save');
   },
   'above-free-funds': async (preview) => {
@@ -46,6 +57,41 @@ export const scenes = {
     await preview.press('Type a price');
     await preview.getField('Opening price').fill('34.6');
     await preview.waitForText('Far from IG’s price');
+  },
+  'wide-spread': async (preview) => {
+    await preview.connect({ fixture: buildWideSpreadFixture() });
+    await planTrade(preview, 'uk share', 'UK Share 2', '200');
+    await preview.waitForText('lost as it opens');
+  },
+  'old-price': async (preview) => {
+    await connectDefault(preview);
+    await planTrade(preview, 'tesla', 'Tesla Inc', '5000');
+    await preview.waitForText('Save plan');
+    preview.ig.injectFault({ name: 'offline' });
+    await preview.page.clock.setFixedTime(Date.now() + 3 * HOUR_MS);
+    await preview.waitForText('Try again');
+  },
+  'cfd-contracts': async (preview) => {
+    await preview.connect({ fixture: 'default', accountName: 'CFD' });
+    await planTrade(preview, 'eur', 'EUR/USD Mini', '2500');
+    await preview.page.getByRole('radio', { name: 'Sell' }).click();
+    await preview.waitForText('Exchange rate');
+  },
+  yen: async (preview) => {
+    await preview.connect({ fixture: 'yen', environment: 'demo' });
+    await planTrade(preview, 'us 500', 'US 500', '1500000');
+    await preview.waitForText('Save plan');
+  },
+  'margin-call': async (preview) => {
+    await preview.connect({ fixture: 'margin-call' });
+    await planTrade(preview, '', /, Daily/, '1000');
+    await preview.waitForText('Shortfall after');
+  },
+  disconnected: async ({ openExample, openTab, press, waitForText }) => {
+    await openExample();
+    await press('Leave example');
+    await openTab('Plan');
+    await waitForText('Connect to plan a trade');
   },
   saved: async (preview) => {
     await preview.connect();

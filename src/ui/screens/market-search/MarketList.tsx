@@ -1,59 +1,62 @@
-import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { MarketSearchResult } from '../../../domain/market';
-import { listMarketOptions } from '../../../domain/plan/market-options';
-import type { SearchTerm } from '../../../domain/plan/search-term';
+import type { MarketOptions } from '../../../domain/plan/market-options';
 import { formatContract } from '../../../format/market-text';
-import { selectAccountData } from '../../../state/app-state';
 import { spacing } from '../../../theme/layout';
 import { ListScreen } from '../../components/ListScreen';
 import { NavigationRow } from '../../components/NavigationRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { useAppState } from '../../hooks/use-app';
 import { SearchStatus } from './SearchStatus';
-import { useMarketSearch } from './use-market-search';
+import type { MarketSearch } from './use-market-search';
 
-type ListItem = { kind: 'header'; title: string } | { kind: 'market'; market: MarketSearchResult };
+/** A string is the title of a section. */
+type ListItem = string | MarketSearchResult;
 
-interface MarketListProps {
-  searchField: ReactElement;
-  searchTerm: SearchTerm;
+interface MarketListProps extends MarketOptions {
+  search: MarketSearch;
   onSelect: (market: MarketSearchResult) => void;
+  onRetry: () => void;
 }
 
 function listSectionItems(title: string, markets: readonly MarketSearchResult[]): ListItem[] {
-  if (markets.length === 0) return [];
-  const marketItems = markets.map((market): ListItem => ({ kind: 'market', market }));
-  return [{ kind: 'header', title }, ...marketItems];
+  return markets.length > 0 ? [title, ...markets] : [];
 }
 
-export function MarketList({ searchField, searchTerm, onSelect }: MarketListProps) {
-  const snapshot = useAppState((state) => selectAccountData(state).snapshot);
-  const { search, retrySearch } = useMarketSearch(
-    searchTerm.kind === 'valid' ? searchTerm.text : null,
+/** Compares the lists by their items, because most keystrokes leave the same markets. */
+function arePropsEqual(previous: MarketListProps, next: MarketListProps): boolean {
+  return (
+    shallow(previous.heldMarkets, next.heldMarkets) &&
+    shallow(previous.otherMarkets, next.otherMarkets) &&
+    shallow(previous.search, next.search) &&
+    previous.onSelect === next.onSelect &&
+    previous.onRetry === next.onRetry
   );
-  const results = search.status === 'succeeded' ? search.results : null;
-  // The rows follow at a lower priority, so that they cannot delay a keystroke.
-  const filterText = useDeferredValue(searchTerm.text);
-  const items = useMemo(() => {
-    const deals = snapshot ? [...snapshot.positions, ...snapshot.orders] : [];
-    const { heldMarkets, otherMarkets } = listMarketOptions(deals, results ?? [], filterText);
-    return [
-      ...listSectionItems('Your markets', heldMarkets),
-      ...listSectionItems(heldMarkets.length > 0 ? 'Other markets' : 'Markets', otherMarkets),
-    ];
-  }, [snapshot, results, filterText]);
+}
+
+export const MarketList = memo(function MarketList({
+  heldMarkets,
+  otherMarkets,
+  search,
+  onSelect,
+  onRetry,
+}: MarketListProps) {
+  const items = [
+    ...listSectionItems('Your markets', heldMarkets),
+    ...listSectionItems(heldMarkets.length > 0 ? 'Other markets' : 'Markets', otherMarkets),
+  ];
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) =>
-      item.kind === 'header' ? (
-        <View style={{ paddingTop: spacing.md }}>
-          <SectionHeader title={item.title} />
+      typeof item === 'string' ? (
+        <View style={styles.section}>
+          <SectionHeader title={item} />
         </View>
       ) : (
         <NavigationRow
-          label={item.market.name}
-          detail={formatContract(item.market)}
-          onPress={() => onSelect(item.market)}
+          label={item.name}
+          detail={formatContract(item)}
+          onPress={() => onSelect(item)}
         />
       ),
     [onSelect],
@@ -62,15 +65,16 @@ export function MarketList({ searchField, searchTerm, onSelect }: MarketListProp
   return (
     <ListScreen
       data={items}
-      keyExtractor={(item) => (item.kind === 'header' ? item.title : item.market.epic)}
-      getItemType={(item) => item.kind}
+      keyExtractor={(item) => (typeof item === 'string' ? item : item.epic)}
+      getItemType={(item) => typeof item}
       renderItem={renderItem}
-      header={searchField}
       listFooter={
-        <View style={{ paddingTop: spacing.md }}>
-          <SearchStatus search={search} hasOptions={items.length > 0} onRetry={retrySearch} />
+        <View style={styles.section}>
+          <SearchStatus search={search} hasOptions={items.length > 0} onRetry={onRetry} />
         </View>
       }
     />
   );
-}
+}, arePropsEqual);
+
+const styles = StyleSheet.create({ section: { paddingTop: spacing.sm } });

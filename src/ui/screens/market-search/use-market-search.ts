@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { MarketSearchResult } from '../../../domain/market';
 import { convertToProblem, type Problem } from '../../../domain/problem';
 import { searchMarkets, selectAreRequestsBlocked } from '../../../state/markets';
@@ -49,10 +49,10 @@ export function useMarketSearch(searchTerm: string | null) {
     return { status: isBlocked ? 'blocked' : 'loading' };
   }
 
-  function retrySearch(): void {
+  const retrySearch = useCallback(() => {
     setResponse(null);
     setAttemptCount((count) => count + 1);
-  }
+  }, []);
 
   return { search: getSearch(), retrySearch };
 }

@@ -14,6 +14,7 @@ import { MarketRequestNotice } from './MarketRequestNotice';
 import { PlanFields } from './PlanFields';
 import { PlanOutcome } from './PlanOutcome';
 import { PriceControls } from './PriceControls';
+import { SizePlaceholder } from './SizePlaceholder';
 import type { PlanForm } from './use-plan-form';
 import { usePlanPrice, type PlanPrice } from './use-plan-price';
 import { useQuotedMarket } from './use-quoted-market';
@@ -22,6 +23,8 @@ interface MarketPlanProps {
   choice: MarketChoice;
   form: PlanForm;
   summary: AccountSummary;
+  /** The number of pulls to refresh, each of which requests the quote again. */
+  pullCount: number;
 }
 
 function formatOpeningPrice(
@@ -33,11 +36,11 @@ function formatOpeningPrice(
 }
 
 /** The editor once a market is chosen. Its quote and typed price belong to that market alone. */
-export function MarketPlan({ choice, form, summary }: MarketPlanProps) {
+export function MarketPlan({ choice, form, summary, pullCount }: MarketPlanProps) {
   const navigation = useNavigation();
   const { fxRates } = useApp().services;
   const fundingRates = useAppState((state) => selectAccountData(state).fundingRates);
-  const source = useQuotedMarket(choice.epic);
+  const source = useQuotedMarket(choice.epic, pullCount);
   const { market } = source;
   const { direction, amount } = form;
   const { ratio } = form.ratioFields;
@@ -53,6 +56,7 @@ export function MarketPlan({ choice, form, summary }: MarketPlanProps) {
     );
   }, [market, direction, typedPrice, priceError, amount, ratio, summary, fundingRates, fxRates]);
 
+  const isPriceOld = source.isOld && price.quotedPrice !== null && typedPrice === null;
   const expiry = formatExpiry(market?.details.instrument.expiry ?? choice.expiry);
   return (
     <Stack gap={spacing.md}>
@@ -67,7 +71,13 @@ export function MarketPlan({ choice, form, summary }: MarketPlanProps) {
         {market && <PriceControls source={source} price={price} />}
       </Stack>
       <MarketRequestNotice source={source} />
-      {market && (
+      {isPriceOld && (
+        <SizePlaceholder
+          prompt="Needs a new price"
+          hint="IG’s last one is too old. Refresh it, or type your own."
+        />
+      )}
+      {market && !isPriceOld && (
         <PlanOutcome result={result} form={form} accountType={summary.valuation.account.type} />
       )}
     </Stack>

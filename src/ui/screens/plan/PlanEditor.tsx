@@ -1,28 +1,30 @@
 import type { AccountSummary } from '../../../domain/account-summary';
 import type { MarketChoice } from '../../../domain/plan/market-options';
-import { spacing } from '../../../theme/layout';
-import { Stack } from '../../components/Stack';
-import { ChooseMarketCard } from './ChooseMarketCard';
+import { useExampleControls } from '../../app/example-context';
+import { useApp } from '../../hooks/use-app';
 import { MarketPlan } from './MarketPlan';
-import { PlanFields } from './PlanFields';
-import { SizePlaceholder } from './SizePlaceholder';
+import { PlanIntroduction } from './PlanIntroduction';
 import { usePlanForm } from './use-plan-form';
 
 interface PlanEditorProps {
   summary: AccountSummary;
-  choice: MarketChoice | null;
+  choice: MarketChoice | undefined;
+  pullCount: number;
 }
 
-export function PlanEditor({ summary, choice }: PlanEditorProps) {
-  const form = usePlanForm(summary.valuation.account.currency);
-  if (choice) return <MarketPlan key={choice.epic} choice={choice} form={form} summary={summary} />;
+export function PlanEditor({ summary, choice, pullCount }: PlanEditorProps) {
+  const { examplePlanDraft } = useExampleControls();
+  const draft = useApp().isExample ? examplePlanDraft : null;
+  const form = usePlanForm(summary.valuation.account.currency, draft?.amountText);
+  const market = choice ?? draft?.market;
+  if (!market) return <PlanIntroduction freeFunds={summary.funds.freeFunds} />;
   return (
-    <Stack gap={spacing.xl}>
-      <Stack gap={spacing.xs}>
-        <ChooseMarketCard />
-        <PlanFields form={form} />
-      </Stack>
-      <SizePlaceholder prompt="No market yet" />
-    </Stack>
+    <MarketPlan
+      key={market.epic}
+      choice={market}
+      form={form}
+      summary={summary}
+      pullCount={pullCount}
+    />
   );
 }

@@ -25,6 +25,7 @@ export function PlanFields({ form }: { form: PlanForm }) {
           prefix={getCurrencySymbol(form.currency)}
           value={form.amountText}
           onChangeText={form.setAmountText}
+          onBlur={form.groupAmountDigits}
           isInvalid={amountError !== undefined}
         />
         <NumberField {...ratioFields.coverPercentProps} />

@@ -75,10 +75,18 @@ function ExchangeRateRow({ terms: { contract, currency } }: { terms: PlanTerms }
 }
 
 export function PlanFigures({ preview }: { preview: PlanPreview }) {
-  const { shortfallAfter } = preview;
+  const { spreadCost, shortfallAfter } = preview;
   return (
     <View>
       <Row label="Margin needed" value={formatMoney(preview.margin)} />
+      {spreadCost && (
+        <Row
+          label="Spread"
+          value={formatMoney(spreadCost)}
+          valueDetail="lost as it opens"
+          valueTone="loss"
+        />
+      )}
       <ChangeRow
         label="Free to trade"
         before={formatMoney(preview.freeFundsBefore)}

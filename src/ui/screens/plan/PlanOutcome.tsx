@@ -88,7 +88,7 @@ function ValidPlan({ preview, form, accountType }: OutcomeProps & { preview: Pla
         onPress={() => save(() => savePlan(app, preview), handleSaved)}
       />
       <Text variant="small" tone="muted" align="center">
-        A plan reserves no money until you open the matching position at IG.
+        No money is set aside until you open it at IG.
       </Text>
     </Stack>
   );
@@ -96,10 +96,10 @@ function ValidPlan({ preview, form, accountType }: OutcomeProps & { preview: Pla
 
 /** `result` is null while an entry is missing or invalid. */
 export function PlanOutcome({ result, ...props }: OutcomeProps & { result: PlanResult | null }) {
-  if (!result) {
-    const prompt = props.form.amountText === '' ? 'Enter an amount' : 'Check the fields';
-    return <SizePlaceholder prompt={prompt} />;
+  if (props.form.amountText === '') {
+    return <SizePlaceholder prompt="Enter an amount" hint="The money you put behind the trade." />;
   }
+  if (!result) return <SizePlaceholder prompt="Check the fields" />;
   if (!result.isValid) return <RefusalBanner refusal={result.refusal} {...props} />;
   return <ValidPlan preview={result.preview} {...props} />;
 }

@@ -1,6 +1,9 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { selectAccountKey } from '../../../state/app-state';
 import { spacing } from '../../../theme/layout';
+import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { TabHeader } from '../../components/TabHeader';
@@ -11,23 +14,40 @@ import { ExplainButton } from '../../shared/ExplainButton';
 import { FiguresNotice } from '../../shared/FiguresNotice';
 import { NoFigures } from '../../shared/NoFigures';
 import { useTabState } from '../../shared/use-tab-state';
-import { ChooseMarketCard } from './ChooseMarketCard';
 import { PlanEditor } from './PlanEditor';
 import { SavedPlans } from './SavedPlans';
+
+function ChooseMarketCard() {
+  const navigation = useNavigation();
+  return (
+    <Card
+      label="Choose a market"
+      actionLabel="Search"
+      onPress={() => navigation.navigate('MarketSearch')}
+    />
+  );
+}
 
 export function PlanScreen({ route: { params } }: BottomTabScreenProps<TabParams, 'Plan'>) {
   const accountKey = useAppState(selectAccountKey);
   const summary = useTabState((state) => state.summary);
-  const refresh = usePullToRefresh();
-  const choice = params?.accountKey === accountKey ? params.market : null;
+  const refreshAccount = usePullToRefresh();
+  const [pullCount, setPullCount] = useState(0);
+  const choice = params?.accountKey === accountKey ? params.market : undefined;
+
+  async function refreshAccountAndQuote(): Promise<void> {
+    setPullCount((count) => count + 1);
+    await refreshAccount?.();
+  }
+
   return (
-    <Screen kind="tab" gap={spacing.md} onRefresh={refresh}>
+    <Screen kind="tab" gap={spacing.md} onRefresh={refreshAccount && refreshAccountAndQuote}>
       <TabHeader title="Plan a trade" action={<ExplainButton topic="plans" isAtRightEdge />} />
       {summary ? (
         <>
           <FiguresNotice />
           <Stack key={accountKey} gap={spacing.xl}>
-            <PlanEditor summary={summary} choice={choice} />
+            <PlanEditor summary={summary} choice={choice} pullCount={pullCount} />
             <SavedPlans />
           </Stack>
         </>

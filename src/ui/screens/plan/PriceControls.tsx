@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { isFarFromQuotedPrice } from '../../../domain/plan/price-deviation';
-import { MINUTE_MS, type Timestamp } from '../../../domain/time';
 import { formatSyncTime } from '../../../format/dates';
 import { formatPlainNumber } from '../../../format/digits';
 import { formatPrice } from '../../../format/prices';
@@ -15,12 +14,9 @@ import { useAppState } from '../../hooks/use-app';
 import type { PlanPrice } from './use-plan-price';
 import type { MarketSource } from './use-quoted-market';
 
-const MAX_FRESH_QUOTE_AGE_MS = 5 * MINUTE_MS;
-
-function QuoteTime({ fetchedAt }: { fetchedAt: Timestamp | null }) {
+function QuoteTime({ source: { fetchedAt, isOld } }: { source: MarketSource }) {
   const quotedAt = useAppState((state) => fetchedAt ?? selectAccountData(state).syncedAt ?? 0);
   const time = useAppState((state) => formatSyncTime(quotedAt, state.now));
-  const isOld = useAppState((state) => state.now - quotedAt > MAX_FRESH_QUOTE_AGE_MS);
   return (
     <Text variant="small" tone={isOld ? 'warning' : 'muted'}>
       {`${isOld ? 'Old price' : 'Price'} from ${time}`}
@@ -65,7 +61,7 @@ export function PriceControls({ source, price }: { source: MarketSource; price: 
         </View>
       )}
       <View style={styles.line}>
-        {quotedPrice && <QuoteTime fetchedAt={source.fetchedAt} />}
+        {quotedPrice && <QuoteTime source={source} />}
         {source.fetchedAt !== null && (
           <LinkButton
             label={isLoading ? 'Refreshing…' : refreshLabel}

@@ -14,18 +14,11 @@ export function SavedPlans() {
   const plans = useAppState((state) => selectAccountData(state).plans);
   const sortedPlans = useMemo(() => sortPlans(plans), [plans]);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  if (!account) return null;
+  if (!account || plans.length === 0) return null;
   const hiddenCount = plans.length - visibleCount;
   return (
     <View>
-      <SectionHeader
-        title="Saved plans"
-        subtitle={
-          plans.length === 0
-            ? 'None yet. Save one, open the trade at IG, and its cover is set for you.'
-            : undefined
-        }
-      />
+      <SectionHeader title="Saved plans" />
       {sortedPlans.slice(0, visibleCount).map((plan) => (
         <SavedPlanRow key={plan.id} plan={plan} account={account} />
       ))}

@@ -1,8 +1,9 @@
 import { useMemo, useState } from 'react';
 import type { Direction } from '../../../domain/deal';
 import type { Decimal } from '../../../domain/decimal';
-import { convertMoneyToDecimal, type CurrencyCode, type Money } from '../../../domain/money';
+import { createMoney, type CurrencyCode, type Money } from '../../../domain/money';
 import { formatPlainNumber } from '../../../format/digits';
+import { formatAmountEntry } from '../../../format/money';
 import { parseTypedNumber } from '../../../format/typed-number';
 import type { TypedNumberOptions } from '../../../format/typed-number-kinds';
 import { useCoverRatioFields } from '../../shared/use-cover-ratio-fields';
@@ -21,14 +22,15 @@ export function parsePositiveNumber(
 }
 
 /** The entries that are kept when the market changes. */
-export function usePlanForm(currency: CurrencyCode) {
+export function usePlanForm(currency: CurrencyCode, initialAmountText = '') {
   const [direction, setDirection] = useState<Direction>('buy');
-  const [amountText, setAmountText] = useState('');
+  const [amountText, setAmountText] = useState(initialAmountText);
   const ratioFields = useCoverRatioFields(DEFAULT_COVER_PERCENT);
   const { value: amount, error: amountError } = useMemo(
     () => parsePositiveNumber(amountText, { kind: 'money', currency }),
     [amountText, currency],
   );
+  const setAmount = (money: Money) => setAmountText(formatAmountEntry(money));
   return {
     currency,
     direction,
@@ -38,7 +40,8 @@ export function usePlanForm(currency: CurrencyCode) {
     amount,
     amountError,
     ratioFields,
-    setAmount: (money: Money) => setAmountText(formatPlainNumber(convertMoneyToDecimal(money))),
+    setAmount,
+    groupAmountDigits: () => amount && setAmount(createMoney(amount, currency)),
     setLeverage: (leverage: Decimal) =>
       ratioFields.leverageProps.onChangeText(formatPlainNumber(leverage)),
   };

@@ -1,9 +1,8 @@
 import { resolveCoverEntry, type CoverEntry } from '../../../../domain/cover/cover-entry';
 import { valueCover, type CoverValuation } from '../../../../domain/cover/cover-valuation';
-import { getCurrencyCode } from '../../../../domain/money';
 import type { PositionValuation } from '../../../../domain/valuation/position-valuation';
 import { formatCoverEntryError } from '../../../../format/cover-entry-text';
-import { formatTrimmedMoney, getCurrencySymbol } from '../../../../format/money';
+import { formatAmountEntry } from '../../../../format/money';
 import { formatCoverPercent, formatLeverage } from '../../../../format/ratios';
 import { parseTypedNumber, type ParsedText } from '../../../../format/typed-number';
 import type { FieldText } from '../../../hooks/use-linked-fields';
@@ -32,7 +31,7 @@ export function formatCoverFields(cover: CoverValuation | null): Record<CoverFie
   if (!cover) return { amount: '', coverPercent: '', leverage: '' };
   const { amount, ratios } = cover;
   return {
-    amount: formatTrimmedMoney(amount).replace(getCurrencySymbol(getCurrencyCode(amount)), ''),
+    amount: formatAmountEntry(amount),
     coverPercent: ratios ? formatCoverPercent(ratios.coverPercent).replace('%', '') : '',
     leverage: ratios ? formatLeverage(ratios.leverage).replace('×', '') : '',
   };
