@@ -40,7 +40,9 @@ const getAccountData = () => selectAccountData(getRenderedStore().state.getState
 test('cost per day divides the charges by the days from the first one', async () => {
   await renderCosts([buildRow(-6, 3), buildRow(-4, 1)]);
   expect(
-    await screen.findByLabelText('Overnight charges, last 30 days, £2.50 a day'),
+    await screen.findByLabelText(
+      'Overnight charges, last 30 days, £2.50 a day, Average since 8 Jan',
+    ),
   ).toBeOnTheScreen();
 });
 

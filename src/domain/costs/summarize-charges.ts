@@ -26,6 +26,8 @@ export interface CostPerDay {
   /** Negative for a credit. */
   amount: Money;
   dayCount: number;
+  /** The first of the averaged days, or null when they are all of the last 30. */
+  startsAt: Timestamp | null;
 }
 
 /** Every field but `history` describes the last 30 days, today included. */
@@ -68,10 +70,11 @@ function calculateCostPerDay(
   currency: CurrencyCode,
 ): CostPerDay | null {
   const firstIndex = dailyCosts.findIndex(({ cost }) => cost !== null);
-  if (firstIndex === -1) return null;
+  const firstDay = dailyCosts[firstIndex];
+  if (!firstDay) return null;
   const dayCount = dailyCosts.length - firstIndex;
   const amount = createMoney(convertMoneyToDecimal(overnight).dividedBy(dayCount), currency);
-  return { amount, dayCount };
+  return { amount, dayCount, startsAt: firstIndex > 0 ? firstDay.startsAt : null };
 }
 
 export function summarizeCharges(

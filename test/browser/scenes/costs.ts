@@ -1,3 +1,5 @@
+import { generateFixture } from '../../../dev/ig-stand-in/fixtures/generate-fixture';
+
 const DAY_MS = 86_400_000;
 
 /** Connects to `fixture` after `prepareStandIn` has changed it, and opens the Account tab. */
@@ -45,6 +47,16 @@ export const scenes = {
   },
   history: async (preview) => {
     await openCosts(preview, 'default', addMixedCharges);
+    await preview.press('30-day total and history');
+    await preview.waitForText('By kind');
+  },
+  yen: async (preview) => {
+    await openCosts(preview, 'yen');
+    await preview.waitForText('30-day total and history');
+  },
+  'history-large': async (preview) => {
+    const counts = { positionCount: 50, marketCount: 50, transactionCount: 5000 };
+    await openCosts(preview, generateFixture({ ...counts, timeMs: Date.now() }));
     await preview.press('30-day total and history');
     await preview.waitForText('By kind');
   },

@@ -49,7 +49,7 @@ export function ChargeHistoryScreen() {
       </Screen>
     );
   }
-  const downloadNote = `Last downloaded ${downloadTime}. It goes back a year from when you connected.`;
+  const downloadNote = `As of ${downloadTime}, from a year before you connected`;
   if (items.length === 0) {
     return (
       <Screen>

@@ -2,9 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { createCostChart, type CostBar } from '../../../domain/costs/cost-chart';
 import type { CostPerDay, DailyCost } from '../../../domain/costs/summarize-charges';
-import { formatCostChartSummary } from '../../../format/charge-text';
+import { formatCostChartSummary, formatCostParts } from '../../../format/charge-text';
 import { formatDayAndMonth } from '../../../format/dates';
 import { spacing } from '../../../theme/layout';
+import { typography } from '../../../theme/typography';
 import { useColors } from '../../../theme/use-colors';
 import { Text } from '../../components/Text';
 
@@ -38,69 +39,60 @@ function AxisLabel({ bar }: { bar: CostBar | undefined }) {
   );
 }
 
-function DashedLine({ width }: { width: number | '100%' }) {
-  const colors = useColors();
-  return (
-    <Svg width={width} height={2}>
-      <Line x1={0} x2="100%" y1={1} y2={1} stroke={colors.accent} strokeDasharray="3 3" />
-    </Svg>
-  );
-}
-
-export function CostChart({
-  dailyCosts,
-  costPerDay,
-}: {
+interface CostChartProps {
   dailyCosts: DailyCost[];
   costPerDay: CostPerDay;
-}) {
+}
+
+export function CostChart({ dailyCosts, costPerDay }: CostChartProps) {
+  const colors = useColors();
   const chart = createCostChart(dailyCosts, costPerDay.amount);
+  const averageY = chart.averageOffset * PLOT_HEIGHT;
+  const { major, minor } = formatCostParts(costPerDay.amount);
   return (
-    <View accessible role="img" aria-label={formatCostChartSummary(chart, costPerDay)}>
-      <View style={styles.legend}>
-        <View style={styles.averageKey}>
-          <DashedLine width={15} />
-          <Text variant="caption" weight="medium" tone="accent">
-            {`${costPerDay.dayCount}-day average`}
-          </Text>
-        </View>
-        {chart.creditDayCount > 0 && (
-          <Text variant="caption" weight="medium" tone="gain">
-            Credits point down
-          </Text>
-        )}
-      </View>
+    <View
+      accessible
+      role="img"
+      aria-label={formatCostChartSummary(chart, costPerDay)}
+      style={styles.chart}
+    >
       <View style={styles.plot}>
-        {chart.bars.map((bar) => (
-          <Bar key={bar.startsAt} bar={bar} axisY={chart.axisOffset * PLOT_HEIGHT} />
-        ))}
-        <View style={[styles.averageLine, { top: chart.averageOffset * PLOT_HEIGHT - 1 }]}>
-          <DashedLine width="100%" />
+        <View style={styles.bars}>
+          {chart.bars.map((bar) => (
+            <Bar key={bar.startsAt} bar={bar} axisY={chart.axisOffset * PLOT_HEIGHT} />
+          ))}
+          <Svg width="100%" height={2} style={[styles.averageLine, { top: averageY - 1 }]}>
+            <Line x1={0} x2="100%" y1={1} y2={1} stroke={colors.accent} strokeDasharray="3 3" />
+          </Svg>
+        </View>
+        <View style={styles.axis}>
+          <AxisLabel bar={chart.bars[0]} />
+          <Text variant="caption" tone="muted" align="center" style={styles.axisNote}>
+            {chart.creditDayCount > 0 ? 'Credits point down' : 'Fridays count three nights'}
+          </Text>
+          <AxisLabel bar={chart.bars.at(-1)} />
         </View>
       </View>
-      <View style={styles.axis}>
-        <AxisLabel bar={chart.bars[0]} />
-        <Text variant="caption" tone="muted" align="center" style={styles.axisNote}>
-          Fridays count three nights
-        </Text>
-        <AxisLabel bar={chart.bars.at(-1)} />
-      </View>
+      {/* Beside the bars, where it cannot cover one. Its size is fixed so that it stays on its line. */}
+      <Text
+        variant="caption"
+        weight="medium"
+        tone="accent"
+        maxFontSizeMultiplier={1}
+        style={{ marginTop: averageY - typography.caption.lineHeight / 2 }}
+      >
+        {major + minor}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  averageKey: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  plot: {
-    height: PLOT_HEIGHT,
-    flexDirection: 'row',
-    gap: 3,
-    marginTop: spacing.sm,
-    marginBottom: 6,
-  },
+  chart: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, paddingTop: spacing.sm },
+  plot: { flex: 1, gap: 6 },
+  bars: { height: PLOT_HEIGHT, flexDirection: 'row', gap: 3 },
   bar: { flex: 1, borderRadius: 2.5 },
-  averageLine: { position: 'absolute', left: 0, right: 0 },
-  axis: { flexDirection: 'row', gap: spacing.sm },
+  averageLine: { position: 'absolute' },
+  axis: { flexDirection: 'row', gap: spacing.xs },
   axisNote: { flex: 1 },
 });

@@ -29,7 +29,7 @@ export function CostPerDayFigure({ summary: { costPerDay, totals } }: { summary:
       />
     );
   }
-  const { amount } = costPerDay;
+  const { amount, startsAt } = costPerDay;
   const isCredit = isNegative(amount);
   const { major, minor } = formatCostParts(amount);
   return (
@@ -38,6 +38,7 @@ export function CostPerDayFigure({ summary: { costPerDay, totals } }: { summary:
       major={major}
       minor={`${minor} a day`}
       tone={getCostTone(amount)}
+      caption={startsAt === null ? undefined : `Average since ${formatDayAndMonth(startsAt)}`}
     />
   );
 }
