@@ -123,7 +123,14 @@ describe('Widgets page', () => {
       clock.advanceBy(15 * MINUTE_MS);
       await waitUntilIdle(app);
     });
-    expect(screen.getByLabelText(/^Medium widget\..*Out of date/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Small widget\..*Out of date/)).toBeOnTheScreen();
+  });
+
+  test('previews the wide layout of its own platform', async () => {
+    await openAccount();
+    await press('Widgets');
+    const name = Platform.select({ ios: /^Medium widget\./, android: /^Wide widget\./ });
+    expect(await screen.findByLabelText(name)).toBeOnTheScreen();
   });
 
   test('offers lock screen widgets on iOS only', async () => {

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import { BACKUP_FIXTURE_PATH, pickBackupFile } from '../support/backup';
 
 async function openAccount(preview, options) {
@@ -11,6 +12,18 @@ async function openPage(preview, name, options) {
 }
 
 const toggleAlert = ({ page }, name) => page.getByRole('switch', { name }).click();
+
+function buildBackupFile(coverCount) {
+  const backup = JSON.parse(fs.readFileSync(BACKUP_FIXTURE_PATH, 'utf8'));
+  const [account] = backup.accounts;
+  account.covers = Array.from({ length: coverCount }, (_, index) => ({
+    ...account.covers[0],
+    dealId: `POSITION${index + 1}`,
+    amount: String(1000 + 25 * index),
+  }));
+  const buffer = Buffer.from(JSON.stringify(backup));
+  return { name: 'backup.json', mimeType: 'application/json', buffer };
+}
 
 export const scenes = {
   filled: async (preview) => {
@@ -45,6 +58,11 @@ export const scenes = {
     await openPage(preview, 'Disconnect from IG');
     await preview.press(/^Disconnect$/);
     await preview.waitForText('Disconnected from IG');
+  },
+  erased: async (preview) => {
+    await openPage(preview, 'Erase all data');
+    await preview.press(/^Erase$/);
+    await preview.waitForText('All data erased');
   },
   example: async (preview) => {
     await preview.openExample();
@@ -86,6 +104,11 @@ export const scenes = {
   'restore-review': async (preview) => {
     await openPage(preview, 'Back up and restore');
     await pickBackupFile(preview, BACKUP_FIXTURE_PATH);
+    await preview.waitForText('Restore this backup?');
+  },
+  'restore-many-covers': async (preview) => {
+    await openPage(preview, 'Back up and restore', { fixture: 'large' });
+    await pickBackupFile(preview, buildBackupFile(200));
     await preview.waitForText('Restore this backup?');
   },
   privacy: async (preview) => {

@@ -1,3 +1,4 @@
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { isValidNearCloseOutPercent } from '../../../domain/settings';
@@ -7,8 +8,9 @@ import { saveNearCloseOutPercent } from '../../../state/settings';
 import { spacing } from '../../../theme/layout';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { FieldMessage } from '../../components/FieldMessage';
+import { IconButton } from '../../components/IconButton';
 import { NumberField } from '../../components/NumberField';
-import { Stack } from '../../components/Stack';
 import { useApp, useAppState } from '../../hooks/use-app';
 import { useSave } from '../../hooks/use-save';
 
@@ -25,30 +27,29 @@ function PercentEditor({ initialText, onClose }: { initialText: string; onClose:
     else save(() => saveNearCloseOutPercent(app, result.value.toFixed()), onClose);
   }
 
+  // The buttons are beside the field, where the keyboard cannot cover them.
   return (
-    <Stack>
-      <NumberField
-        label="Warn within"
-        suffix="%"
-        hint="The price move to close-out, in one market or in all."
-        error={error}
-        value={text}
-        autoFocus
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setError(undefined);
-        }}
-        onSubmitEditing={submitPercent}
-      />
-      <View style={styles.buttons}>
-        <View style={styles.button}>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
+    <>
+      <View style={styles.editor}>
+        <View style={styles.field}>
+          <NumberField
+            label="Warn within"
+            suffix="%"
+            isInvalid={error !== undefined}
+            value={text}
+            autoFocus
+            onChangeText={(nextText) => {
+              setText(nextText);
+              setError(undefined);
+            }}
+            onSubmitEditing={submitPercent}
+          />
         </View>
-        <View style={styles.button}>
-          <Button label="Save" isBusy={isSaving} onPress={submitPercent} />
-        </View>
+        <IconButton icon={X} label="Cancel" color="muted" onPress={onClose} />
+        <Button label="Save" isBusy={isSaving} onPress={submitPercent} />
       </View>
-    </Stack>
+      <FieldMessage error={error} hint="The price move to close-out, in one market or in all." />
+    </>
   );
 }
 
@@ -75,6 +76,6 @@ export function NearCloseOutSetting() {
 
 const styles = StyleSheet.create({
   setting: { paddingBottom: spacing.md },
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1 },
+  editor: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  field: { flex: 1 },
 });

@@ -1,17 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../../theme/layout';
 import { useColors } from '../../../theme/use-colors';
-import { MediumLayout, SmallLayout } from './HomeWidgetLayouts';
+import {
+  AndroidNarrowLayout,
+  AndroidWideLayout,
+  IosMediumLayout,
+  IosSmallLayout,
+} from './HomeWidgetLayouts';
 import type { WidgetContent } from './use-widget-content';
 import { WidgetText } from './WidgetText';
 
-const SIZES = {
-  small: { name: 'Small widget', maxWidth: 170, Layout: SmallLayout },
-  medium: { name: 'Medium widget', maxWidth: 364, Layout: MediumLayout },
+const IOS_CARD = { padding: spacing.lg, connectHint: 'Open the app to connect to IG.' };
+const ANDROID_CARD = { padding: 14, connectHint: 'Tap to connect to IG' };
+
+const WIDGETS = {
+  iosSmall: { ...IOS_CARD, name: 'Small widget', maxWidth: 170, Layout: IosSmallLayout },
+  iosMedium: { ...IOS_CARD, name: 'Medium widget', maxWidth: 364, Layout: IosMediumLayout },
+  androidNarrow: {
+    ...ANDROID_CARD,
+    name: 'Small widget',
+    maxWidth: 180,
+    Layout: AndroidNarrowLayout,
+  },
+  androidWide: { ...ANDROID_CARD, name: 'Wide widget', maxWidth: 364, Layout: AndroidWideLayout },
 };
 
 interface HomeWidgetPreviewProps {
-  size: keyof typeof SIZES;
+  kind: keyof typeof WIDGETS;
   content: WidgetContent | null;
 }
 
@@ -19,9 +34,9 @@ function describeContent({ funds, risk, age }: WidgetContent): string {
   return `${funds.label} ${funds.amountText}. ${risk.spokenText} ${age.text}`;
 }
 
-export function HomeWidgetPreview({ size, content }: HomeWidgetPreviewProps) {
+export function HomeWidgetPreview({ kind, content }: HomeWidgetPreviewProps) {
   const colors = useColors();
-  const { name, maxWidth, Layout } = SIZES[size];
+  const { name, maxWidth, padding, connectHint, Layout } = WIDGETS[kind];
   return (
     <View
       accessible
@@ -29,7 +44,7 @@ export function HomeWidgetPreview({ size, content }: HomeWidgetPreviewProps) {
       aria-label={`${name}. ${content ? describeContent(content) : 'Not connected'}`}
       style={[
         styles.widget,
-        { maxWidth, backgroundColor: colors.surface },
+        { maxWidth, padding, backgroundColor: colors.surface },
         !content && styles.disconnected,
       ]}
     >
@@ -41,7 +56,7 @@ export function HomeWidgetPreview({ size, content }: HomeWidgetPreviewProps) {
             Not connected
           </WidgetText>
           <WidgetText fontSize={12} tone="muted">
-            Open the app to connect to IG.
+            {connectHint}
           </WidgetText>
         </View>
       )}
@@ -54,7 +69,6 @@ const styles = StyleSheet.create({
     minHeight: 162,
     justifyContent: 'space-between',
     gap: spacing.xs,
-    padding: spacing.lg,
     borderRadius: radii.sheet,
   },
   disconnected: { justifyContent: 'center' },

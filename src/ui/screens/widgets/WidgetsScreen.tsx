@@ -16,7 +16,7 @@ import { useWidgetContent } from './use-widget-content';
 const IOS_HOME_STEPS =
   'To add one, touch and hold your home screen, tap Edit or +, then find Position Tracker and pick a size.';
 const ANDROID_HOME_STEPS =
-  'To add one, touch and hold your home screen, tap Widgets, then find Position Tracker. Drag its edge to make it wider.';
+  'To add one, touch and hold your home screen, tap Widgets, then find Position Tracker. Drag its edge for the wide one. A short widget leaves out the bar and the closest position.';
 const LOCK_SCREEN_STEPS =
   'To add one, touch and hold your lock screen, tap Customise, then tap above or below the clock and find Position Tracker.';
 
@@ -45,8 +45,8 @@ export function WidgetsScreen({ navigation }: ScreenProps<'Widgets'>) {
       <View>
         <SectionHeader title="Home screen" />
         <Stack gap={spacing.md}>
-          <HomeWidgetPreview size="small" content={content} />
-          <HomeWidgetPreview size="medium" content={content} />
+          <HomeWidgetPreview kind={isAndroid ? 'androidNarrow' : 'iosSmall'} content={content} />
+          <HomeWidgetPreview kind={isAndroid ? 'androidWide' : 'iosMedium'} content={content} />
           <Text variant="small" tone="muted">
             {isAndroid ? ANDROID_HOME_STEPS : IOS_HOME_STEPS}
           </Text>
