@@ -1,49 +1,53 @@
-import type { CSSProperties } from 'react';
+import { useFonts } from 'expo-font';
+import type { Credentials } from '../../src/services';
+import { fontSources } from '../../src/theme/fonts';
 import { useColors } from '../../src/theme/use-colors';
 import { STAND_IN_CREDENTIALS } from '../ig-stand-in/credentials';
+import './desktop-frame.css';
 
-const PAGE_STYLE: CSSProperties = {
-  flex: 1,
-  display: 'flex',
-  alignItems: 'center',
-  justifyContent: 'center',
-  gap: 48,
-  font: '14px/1.5 system-ui, sans-serif',
-};
-
-const PHONE_STYLE: CSSProperties = {
-  width: 390,
-  height: 'min(844px, 100vh - 56px)',
-  paddingBlock: 14,
-  borderRadius: 32,
-};
+function Login({ title, credentials }: { title: string; credentials: Credentials }) {
+  return (
+    <section>
+      <h2>{title}</h2>
+      <dl>
+        <dt>Username</dt>
+        <dd>{credentials.username}</dd>
+        <dt>Password</dt>
+        <dd>{credentials.password}</dd>
+        <dt>API key</dt>
+        <dd>{credentials.apiKey}</dd>
+      </dl>
+    </section>
+  );
+}
 
 /** Shows the app in a frame of phone size, so that it measures the frame and not the desktop. */
 export function DesktopFrame({ standInUrl }: { standInUrl: string }) {
-  const colors = useColors();
+  useFonts(fontSources);
+  const colorVariables = Object.fromEntries(
+    Object.entries(useColors()).map(([name, color]) => [`--${name}`, color]),
+  );
   return (
-    <main style={{ ...PAGE_STYLE, background: colors.surface, color: colors.text }}>
+    <main className="desktop" style={colorVariables}>
       <iframe
         title="Position Tracker"
         src={location.href}
         allow="clipboard-read; clipboard-write"
-        style={{
-          ...PHONE_STYLE,
-          background: colors.background,
-          border: `1px solid ${colors.line}`,
-        }}
       />
       <aside>
-        <h2>IG stand-in</h2>
-        {Object.values(STAND_IN_CREDENTIALS).map(({ environment, username, password, apiKey }) => (
-          <section key={environment}>
-            <h3>{environment === 'live' ? 'Live' : 'Demo'}</h3>
-            <pre>{`Username  ${username}\nPassword  ${password}\nAPI key   ${apiKey}`}</pre>
-          </section>
-        ))}
-        <a href={standInUrl} target="_blank" rel="noreferrer" style={{ color: colors.accent }}>
-          Open the control page
-        </a>
+        <h1>Preview</h1>
+        <p>
+          It talks to a stand-in for IG on this computer, never to IG. Connect with one of these
+          logins, or open the worked example.
+        </p>
+        <Login title="Live" credentials={STAND_IN_CREDENTIALS.live} />
+        <Login title="Demo" credentials={STAND_IN_CREDENTIALS.demo} />
+        <section>
+          <a href={standInUrl} target="_blank" rel="noreferrer">
+            Open the control page
+          </a>
+          <p>Move prices, open and close positions, or inject a fault.</p>
+        </section>
       </aside>
     </main>
   );

@@ -52,7 +52,11 @@ export function formatDistanceNotes(risk: AccountRisk): DistanceNote[] {
   const { positions, orders } = risk.leftOut;
   const notes: DistanceNote[] = [];
   if (positions.totalCount > 0) {
-    const text = `Leaves out ${formatLeftOutDeals(positions, 'position')}, so a margin call may be nearer.`;
+    const deals = formatLeftOutDeals(positions, 'position');
+    const text =
+      risk.distances.marginCall.kind === 'unknown'
+        ? `The app can’t measure ${deals}. Watch your margin level instead.`
+        : `Leaves out ${deals}, so a margin call may be nearer.`;
     notes.push({ text, isWarning: true });
   }
   if (risk.isEstimate) {

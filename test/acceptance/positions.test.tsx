@@ -90,6 +90,16 @@ test('an explain button opens only its topic', async () => {
   expect(screen.queryByText('Admin fee')).toBeNull();
 });
 
+test('a glossary search lists only the matching terms', async () => {
+  await openPositions();
+  await press('About cover');
+  await press('See all terms');
+  fireEvent.changeText(await screen.findByLabelText('Search terms'), ' FEE ');
+  const entries = screen.getAllByLabelText(/^[^.]+\. .+\.$/);
+  const terms = entries.map(({ props }) => props['aria-label'].split('.')[0]);
+  expect(terms).toEqual(['Admin fee', 'Borrowing fee']);
+});
+
 test('a glossary topic leads to all terms', async () => {
   await openPositions();
   await press('About distances');

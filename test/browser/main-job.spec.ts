@@ -12,9 +12,9 @@ test('free to trade keeps a saved cover after a reload', async ({ preview, page 
   await preview.press('Set aside £4,000');
   await preview.waitForText('Undo');
   await preview.goBack();
-  await expect(page.getByLabel(EXPECTED_LABEL)).toBeVisible();
+  await expect(page.getByRole('group', { name: EXPECTED_LABEL })).toBeVisible();
 
   await page.reload();
 
-  await expect(page.getByLabel(EXPECTED_LABEL)).toBeVisible();
+  await expect(page.getByRole('group', { name: EXPECTED_LABEL })).toBeVisible();
 });

@@ -20,7 +20,7 @@ export function DatabaseFailureScreen() {
       <EmptyState
         icon={Database}
         title="Your saved data won’t open"
-        message="Nothing has been deleted. Free up some storage or update the app. Don’t delete it, as your covers, plans and rates would go too."
+        message="Nothing has been deleted. Free up some storage or update the app. Deleting the app would lose your covers, plans and rates."
         action={{ label: 'Try again', onPress: () => void retryLoad() }}
       />
     </Screen>

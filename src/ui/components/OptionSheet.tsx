@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 
+import { matchesQuery } from '../../domain/search-query';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { ListScreen } from './ListScreen';
@@ -21,11 +22,6 @@ interface OptionSheetProps<Item extends Option> {
   selectedKey?: string;
   onSelect: (option: Item) => void;
   onClose: () => void;
-}
-
-function filterOptions<Item extends Option>(options: readonly Item[], query: string): Item[] {
-  const words = query.toLowerCase().split(/\s+/);
-  return options.filter(({ label }) => words.every((word) => label.toLowerCase().includes(word)));
 }
 
 /** A searchable, virtualised choice in a native sheet. It is open for as long as it is mounted. */
@@ -67,7 +63,7 @@ export function OptionSheet<Item extends Option>({
       }
     >
       <ListScreen
-        data={filterOptions(options, query)}
+        data={options.filter(({ label }) => matchesQuery(label, query))}
         keyExtractor={({ key }) => key}
         renderItem={renderOption}
         emptyState={

@@ -4,6 +4,7 @@ async function openConnect({ open, press }) {
 }
 
 export const scenes = {
+  empty: openConnect,
   help: async (preview) => {
     await openConnect(preview);
     await preview.press('Where do I get an API key?');

@@ -134,8 +134,9 @@ export const scenes = {
     return openPositionsBeforeFirstSync(preview);
   },
   glossary: openGlossary,
-  'glossary-all-terms': async (preview) => {
+  'glossary-search': async (preview) => {
     await openGlossary(preview);
     await preview.press('See all terms');
+    await preview.getField('Search terms').fill('margin');
   },
 };

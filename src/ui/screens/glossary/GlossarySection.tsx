@@ -4,14 +4,18 @@ import { RowFrame } from '../../components/RowFrame';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { DEFINITIONS_BY_TOPIC } from './glossary-entries';
 import { TITLE_BY_TOPIC, type GlossaryTopic } from './glossary-topics';
 
-export function GlossarySection({ topic }: { topic: GlossaryTopic }) {
+interface GlossarySectionProps {
+  topic: GlossaryTopic;
+  entries: [term: string, definition: string][];
+}
+
+export function GlossarySection({ topic, entries }: GlossarySectionProps) {
   return (
     <View>
       <SectionHeader title={TITLE_BY_TOPIC[topic]} />
-      {Object.entries(DEFINITIONS_BY_TOPIC[topic]).map(([term, definition]) => (
+      {entries.map(([term, definition]) => (
         <RowFrame key={term} spokenLabel={`${term}. ${definition}`}>
           <Stack gap={spacing.xs}>
             <Text weight="medium">{term}</Text>
