@@ -41,3 +41,15 @@ test('only the settings that change are listed', () => {
     { type: 'change', label: 'Warn within', before: '5%', after: '7.5%' },
   ]);
 });
+
+test('settings are listed before covers', () => {
+  const settings = { ...DEFAULT_SETTINGS, nearCloseOutPercent: '7.5' };
+  const backedUpData = buildStoredData({ covers: [buildCover()] }, { settings });
+  expect(formatLines(buildStoredData(), backedUpData).map(({ label }) => label)).toEqual([
+    'All accounts',
+    'Warn within',
+    'Account ABC12',
+    'Covers',
+    'FTSE 100',
+  ]);
+});

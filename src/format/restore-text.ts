@@ -72,13 +72,13 @@ function createAccountLines(preview: AccountRestorePreview, connection: Connecti
   const label = formatAccountKey(preview.accountKey);
   const detail = account?.name ?? 'Applies when you connect this account';
   return prependHeading({ type: 'heading', label, detail }, [
-    ...createCountLines('Covers', preview.covers),
-    ...preview.coverChanges.map((change) => createCoverLine(change, account?.currency)),
     ...createCountLines('Plans', preview.plans),
     ...createCountLines('Funding rates', preview.fundingRates),
     ...createCountLines('Typed prices', preview.typedPrices),
     ...createThresholdLines('Margin call level', 'marginCallPercent'),
     ...createThresholdLines('Close-out level', 'closeOutPercent'),
+    ...createCountLines('Covers', preview.covers),
+    ...preview.coverChanges.map((change) => createCoverLine(change, account?.currency)),
   ]);
 }
 
@@ -98,13 +98,16 @@ function createSharedLines({ scenarios, settingsChange }: RestorePreview): Resto
   ]);
 }
 
-/** Lists what a restore changes, by account. Whatever stays the same is omitted. */
+/**
+ * Lists what a restore changes, by account. Whatever stays the same is omitted. Covers come last,
+ * because there can be hundreds of them.
+ */
 export function formatRestorePreview(
   preview: RestorePreview,
   connection: Connection | null,
 ): RestoreLine[] {
   return [
-    ...preview.accounts.flatMap((account) => createAccountLines(account, connection)),
     ...createSharedLines(preview),
+    ...preview.accounts.flatMap((account) => createAccountLines(account, connection)),
   ];
 }

@@ -21,7 +21,7 @@ export const DELETIONS = {
     confirmation: {
       title: 'Erase all data?',
       message:
-        'Your login, covers, plans, rates, scenarios and settings are deleted from this phone, for every account. IG can’t give them back, so make a backup first.',
+        'Deletes your login, covers, plans, rates, scenarios and settings, for every account. IG can’t give them back, so back up first.',
       confirmLabel: 'Erase',
     },
     result: {

@@ -67,11 +67,13 @@ export function CostChart({ dailyCosts, costPerDay }: CostChartProps) {
         </View>
         <View style={styles.axis}>
           <AxisLabel bar={chart.bars[0]} />
-          <Text variant="caption" tone="muted" align="center" style={styles.axisNote}>
-            {chart.creditDayCount > 0 ? 'Credits point down' : 'Fridays count three nights'}
-          </Text>
           <AxisLabel bar={chart.bars.at(-1)} />
         </View>
+        <Text variant="caption" tone="muted">
+          {chart.creditDayCount > 0
+            ? 'Credits point down'
+            : 'One charge a week covers three nights'}
+        </Text>
       </View>
       {/* Beside the bars, where it cannot cover one. Its size is fixed so that it stays on its line. */}
       <Text
@@ -93,6 +95,5 @@ const styles = StyleSheet.create({
   bars: { height: PLOT_HEIGHT, flexDirection: 'row', gap: 3 },
   bar: { flex: 1, borderRadius: 2.5 },
   averageLine: { position: 'absolute' },
-  axis: { flexDirection: 'row', gap: spacing.xs },
-  axisNote: { flex: 1 },
+  axis: { flexDirection: 'row', justifyContent: 'space-between' },
 });

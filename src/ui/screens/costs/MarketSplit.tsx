@@ -21,7 +21,7 @@ export function MarketSplit({ subjectCosts }: { subjectCosts: readonly SubjectCo
   const shares = segments.map(({ label, value }) => `${label} ${formatPercent(value, 0)}`);
   return (
     <Stack>
-      {segments.length > 0 && (
+      {segments.length > 1 && (
         <StackedBar
           segments={segments}
           height={8}

@@ -8,6 +8,13 @@ export type HistoryItem = { key: string } & (
   | { kind: 'entry'; entry: ChargeEntry }
 );
 
+/** A longer month would bury the totals of the months below it. */
+const MAX_EXPANDED_ENTRY_COUNT = 100;
+
+function isShortMonth({ days }: ChargeMonth): boolean {
+  return days.flatMap((day) => day.entries).length <= MAX_EXPANDED_ENTRY_COUNT;
+}
+
 function listDayItems(day: ChargeDay): HistoryItem[] {
   // IG's references repeat, so an entry's key is its index in its day.
   const entryItems = day.entries.map((entry, index): HistoryItem => {
@@ -17,15 +24,16 @@ function listDayItems(day: ChargeDay): HistoryItem[] {
 }
 
 /**
- * Flattens months, days and entries into the items of one virtualised list. The latest month is
- * expanded and the others are collapsed, unless `isExpandedByMonthStart` says otherwise.
+ * Flattens months, days and entries into the items of one virtualised list. Only the latest month
+ * is expanded, if it is short, unless `isExpandedByMonthStart` says otherwise.
  */
 export function listHistoryItems(
   months: readonly ChargeMonth[],
   isExpandedByMonthStart: Readonly<Record<Timestamp, boolean>>,
 ): HistoryItem[] {
   return months.flatMap((month, index): HistoryItem[] => {
-    const isExpanded = isExpandedByMonthStart[month.startsAt] ?? index === 0;
+    const isExpanded =
+      isExpandedByMonthStart[month.startsAt] ?? (index === 0 && isShortMonth(month));
     return [
       { kind: 'month', key: `month ${month.startsAt}`, month, isExpanded },
       ...(isExpanded ? month.days.flatMap(listDayItems) : []),

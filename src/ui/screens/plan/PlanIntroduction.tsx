@@ -16,7 +16,7 @@ import { Stack } from '../../components/Stack';
 import { useAppState } from '../../hooks/use-app';
 
 const STEPS = [
-  { icon: Wallet, title: 'Start with the money', text: 'Say how much goes behind the trade.' },
+  { icon: Wallet, title: 'Set the amount', text: 'The money you put behind the trade.' },
   { icon: Calculator, title: 'Get the size', text: 'See its margin and what stays free.' },
   { icon: ShieldCheck, title: 'Open it at IG', text: 'A saved plan sets its cover for you.' },
 ];

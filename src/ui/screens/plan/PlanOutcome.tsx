@@ -88,7 +88,7 @@ function ValidPlan({ preview, form, accountType }: OutcomeProps & { preview: Pla
         onPress={() => save(() => savePlan(app, preview), handleSaved)}
       />
       <Text variant="small" tone="muted" align="center">
-        No money is set aside until you open it at IG.
+        Nothing is set aside until it opens at IG.
       </Text>
     </Stack>
   );

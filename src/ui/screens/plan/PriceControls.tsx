@@ -52,6 +52,9 @@ function PriceField({ price }: { price: PlanPrice }) {
 export function PriceControls({ source, price }: { source: MarketSource; price: PlanPrice }) {
   const { quotedPrice, priceText, setPriceText } = price;
   const isLoading = source.request.status === 'loading';
+  // A failed or blocked request has its own action, in `MarketRequestNotice`.
+  const canRefresh =
+    source.fetchedAt !== null && (isLoading || source.request.status === 'succeeded');
   const refreshLabel = quotedPrice ? 'Refresh' : 'Ask IG for a price again';
   return (
     <View>
@@ -62,7 +65,7 @@ export function PriceControls({ source, price }: { source: MarketSource; price: 
       )}
       <View style={styles.line}>
         {quotedPrice && <QuoteTime source={source} />}
-        {source.fetchedAt !== null && (
+        {canRefresh && (
           <LinkButton
             label={isLoading ? 'Refreshing…' : refreshLabel}
             spokenLabel={quotedPrice ? 'Refresh the price' : undefined}
