@@ -1,5 +1,6 @@
 import { indexBy } from '../collections';
 import { isLinearInstrument, type MarketSearchResult } from '../market';
+import { matchesQuery } from '../search-query';
 import type { AccountSnapshot } from '../stored-data';
 
 /** Enough to name a market before its details have arrived. */
@@ -19,11 +20,6 @@ export interface MarketOptions {
 
 function removeDuplicates(markets: readonly MarketSearchResult[]): MarketSearchResult[] {
   return [...indexBy(markets, (market) => market.epic).values()];
-}
-
-function matchesSearchTerm({ name }: MarketSearchResult, searchTerm: string): boolean {
-  const words = searchTerm.toLowerCase().split(/\s+/);
-  return words.every((word) => name.toLowerCase().includes(word));
 }
 
 /** Returns each held or ordered market that can be planned, once. */
@@ -48,7 +44,7 @@ export function listMarketOptions(
 ): MarketOptions {
   const resultEpics = new Set(searchResults.map((market) => market.epic));
   const heldMarkets = allHeldMarkets.filter(
-    (market) => resultEpics.has(market.epic) || matchesSearchTerm(market, searchTerm),
+    (market) => resultEpics.has(market.epic) || matchesQuery(market.name, searchTerm),
   );
 
   const heldEpics = new Set(heldMarkets.map((market) => market.epic));

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '../../theme/layout';
+import { spacing } from '../../theme/layout';
 import type { Tone } from '../../theme/colors';
-import { useColors } from '../../theme/use-colors';
+import { CardFrame } from './CardFrame';
 import { joinSpokenParts } from './spoken-label';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface CardProps {
   label: string;
@@ -31,19 +30,12 @@ export function Card({
   isSelected,
   onPress,
 }: CardProps) {
-  const colors = useColors();
   return (
-    <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
-      aria-label={joinSpokenParts([label, detail, value, valueDetail, actionLabel])}
+    <CardFrame
+      spokenLabel={joinSpokenParts([label, detail, value, valueDetail, actionLabel])}
+      isSelected={isSelected}
       onPress={onPress}
-      style={[
-        styles.card,
-        isSelected
-          ? { backgroundColor: colors.background, borderColor: colors.accent }
-          : { backgroundColor: colors.surface, borderColor: colors.surface },
-      ]}
+      style={styles.card}
     >
       <View style={styles.text}>
         <Text weight="medium">{label}</Text>
@@ -70,7 +62,7 @@ export function Card({
           {actionLabel}
         </Text>
       ) : null}
-    </Touchable>
+    </CardFrame>
   );
 }
 
@@ -85,8 +77,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
-    borderWidth: 2,
-    borderRadius: radii.field,
   },
   text: { flexGrow: 1, flexBasis: '60%' },
   value: { maxWidth: '100%' },

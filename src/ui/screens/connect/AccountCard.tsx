@@ -8,10 +8,10 @@ import { getAccountData } from '../../../domain/stored-data';
 import { formatAccountDetail, formatLastBalance } from '../../../format/account-text';
 import { radii, spacing } from '../../../theme/layout';
 import { useColors } from '../../../theme/use-colors';
+import { CardFrame } from '../../components/CardFrame';
 import { Icon } from '../../components/Icon';
 import { joinSpokenParts } from '../../components/spoken-label';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { useAppState } from '../../hooks/use-app';
 
 const ICON_BY_TYPE = { spreadBet: ChartCandlestick, cfd: ArrowLeftRight };
@@ -30,17 +30,11 @@ export function AccountCard({ account, accountKey, isSelected, onPress }: Accoun
     formatLastBalance(getAccountData(data, accountKey), now),
   );
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={joinSpokenParts([account.name, detail, lastBalance])}
+    <CardFrame
+      spokenLabel={joinSpokenParts([account.name, detail, lastBalance])}
+      isSelected={isSelected}
       onPress={onPress}
-      style={[
-        styles.card,
-        isSelected
-          ? { backgroundColor: colors.background, borderColor: colors.accent }
-          : { backgroundColor: colors.surface, borderColor: colors.surface },
-      ]}
+      style={styles.card}
     >
       <View style={styles.line}>
         <View style={[styles.icon, { backgroundColor: colors.cover }]}>
@@ -66,12 +60,12 @@ export function AccountCard({ account, accountKey, isSelected, onPress }: Accoun
           </Text>
         </View>
       )}
-    </Touchable>
+    </CardFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, padding: spacing.lg, borderWidth: 2, borderRadius: radii.field },
+  card: { gap: spacing.md, padding: spacing.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   icon: { padding: spacing.md, borderRadius: radii.pill },
   text: { flex: 1 },
