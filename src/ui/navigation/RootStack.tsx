@@ -141,7 +141,7 @@ export function RootStack() {
       <Stack.Screen
         name="ScenarioEditor"
         component={ScenarioEditorScreen}
-        options={{ title: 'Your scenario' }}
+        options={{ title: 'Your scenario', headerRight: () => <ExplainButton topic="stress" /> }}
       />
       <Stack.Screen
         name="Thresholds"

@@ -5,7 +5,8 @@ import type { RateGroup } from '../../domain/costs/missing-rates';
 import { formatHoldingCost } from '../../format/holding-cost-text';
 import { NumberField } from '../components/NumberField';
 
-export const FUNDING_RATE_HELP = 'IG’s daily overnight funding rate × 365. Tap ± for a credit.';
+export const FUNDING_RATE_HELP =
+  'IG’s daily overnight funding rate\u00A0×\u00A0365. Tap ± for a credit.';
 
 interface FundingRateFieldProps extends ComponentProps<typeof NumberField> {
   /** The positions that the rate applies to. */

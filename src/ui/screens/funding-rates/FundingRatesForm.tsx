@@ -77,7 +77,7 @@ export function FundingRatesForm({ groups }: { groups: readonly RateGroup[] }) {
         <Stack gap={spacing.lg}>
           <FiguresNotice />
           <Stack gap={spacing.xs}>
-            <Text>Enter each yearly rate that you know.</Text>
+            <Text>Enter each yearly rate you know.</Text>
             <Text variant="small" tone="muted">
               {FUNDING_RATE_HELP}
             </Text>

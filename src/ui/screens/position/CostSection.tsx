@@ -41,10 +41,9 @@ function CostRow({ cost }: { cost: HoldingCost }) {
 interface CostSectionProps {
   position: PositionSummary;
   editor: FieldEditor<FundingRate>;
-  onFocus: () => void;
 }
 
-export function CostSection({ position: { cost, valuation }, editor, onFocus }: CostSectionProps) {
+export function CostSection({ position: { cost, valuation }, editor }: CostSectionProps) {
   const canOpen = cost.kind === 'known' && !editor.isOpen;
   return (
     <View>
@@ -59,11 +58,6 @@ export function CostSection({ position: { cost, valuation }, editor, onFocus }: 
           valuations={[valuation]}
           rate={editor.value}
           hint={FUNDING_RATE_HELP}
-          autoFocus={editor.isOpen}
-          onFocus={() => {
-            editor.open();
-            onFocus();
-          }}
           {...editor.fieldProps}
         />
       )}

@@ -22,6 +22,8 @@ import { PriceSection } from './PriceSection';
 import { usePriceEditor } from './use-price-editor';
 import { useRateEditor } from './use-rate-editor';
 
+type EditorName = 'cover' | 'price' | 'fundingRate';
+
 interface PositionDetailProps {
   summary: AccountSummary;
   position: PositionSummary;
@@ -32,12 +34,12 @@ interface PositionDetailProps {
 export function PositionDetail({ summary, position, focus }: PositionDetailProps) {
   const { valuation } = position;
   const { isExample } = useApp();
+  const [lastFocus, setLastFocus] = useState<EditorName>(focus ?? 'cover');
   const editors = {
     cover: useCoverEditor(position, focus === 'cover'),
-    price: usePriceEditor(valuation, focus === 'price'),
-    fundingRate: useRateEditor(position),
+    price: usePriceEditor(valuation, focus === 'price', () => setLastFocus('price')),
+    fundingRate: useRateEditor(position, () => setLastFocus('fundingRate')),
   };
-  const [lastFocus, setLastFocus] = useState<keyof typeof editors>(focus ?? 'cover');
   const activeEditor = [editors[lastFocus], ...Object.values(editors)].find(({ isOpen }) => isOpen);
   const guard = useDiscardGuard(
     !isExample && Object.values(editors).some(({ hasChanges }) => hasChanges),
@@ -54,11 +56,7 @@ export function PositionDetail({ summary, position, focus }: PositionDetailProps
     >
       <FiguresNotice />
       <PositionHero valuation={valuation} />
-      <PriceSection
-        price={valuation.price}
-        editor={editors.price}
-        onFocus={() => setLastFocus('price')}
-      />
+      <PriceSection price={valuation.price} editor={editors.price} />
       <PriceAxis position={position} />
       <View onLayout={handleSectionLayout}>
         <CoverSection
@@ -71,11 +69,7 @@ export function PositionDetail({ summary, position, focus }: PositionDetailProps
       </View>
       <DistancesSection position={position} remedy={summary.risk.remedy} />
       <ExitsSection valuation={valuation} />
-      <CostSection
-        position={position}
-        editor={editors.fundingRate}
-        onFocus={() => setLastFocus('fundingRate')}
-      />
+      <CostSection position={position} editor={editors.fundingRate} />
     </Screen>
   );
 }

@@ -23,7 +23,8 @@ export function PositionTitle({ name, deal }: { name: string; deal: string }) {
       <Text weight="semibold" {...lineProps}>
         {name}
       </Text>
-      <Text variant="caption" tone="muted" {...lineProps}>
+      {/* It shrinks to fit, because an ellipsis would cut the opening price. */}
+      <Text variant="caption" tone="muted" adjustsFontSizeToFit {...lineProps}>
         {deal}
       </Text>
     </View>

@@ -12,11 +12,10 @@ import type { FieldEditor } from './use-field-editor';
 interface PriceSectionProps {
   price: PositionPrice;
   editor: FieldEditor<Decimal>;
-  onFocus: () => void;
 }
 
 /** Shows the fallback price and takes the user's own. It is empty while IG sends a price. */
-export function PriceSection({ price, editor, onFocus }: PriceSectionProps) {
+export function PriceSection({ price, editor }: PriceSectionProps) {
   const source = formatPriceSource(price, useAppState(selectCurrentMinute));
   if (source === null) return null;
   return (
@@ -26,11 +25,6 @@ export function PriceSection({ price, editor, onFocus }: PriceSectionProps) {
         label="Your price"
         placeholder={formatPrice(price.value)}
         hint="Used for estimates until IG sends a price."
-        autoFocus={editor.isOpen}
-        onFocus={() => {
-          editor.open();
-          onFocus();
-        }}
         {...editor.fieldProps}
       />
     </View>

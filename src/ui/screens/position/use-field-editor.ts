@@ -8,6 +8,7 @@ interface FieldEditorOptions<T> {
   /** False while the position has no such field. */
   isAvailable: boolean;
   isInitiallyOpen: boolean;
+  onFocus: () => void;
   savedText: string;
   saveLabel: string;
   parseText: (text: string) => ParsedText<T>;
@@ -18,7 +19,13 @@ export interface FieldEditor<T> extends Editor {
   /** The valid typed value, or null. */
   value: T | null;
   open: () => void;
-  fieldProps: { value: string; error: string | undefined; onChangeText: (text: string) => void };
+  fieldProps: {
+    value: string;
+    error: string | undefined;
+    autoFocus: boolean;
+    onFocus: () => void;
+    onChangeText: (text: string) => void;
+  };
 }
 
 /** The state of an editor with a single number field. */
@@ -30,6 +37,8 @@ export function useFieldEditor<T>(options: FieldEditorOptions<T>): FieldEditor<T
   const text = typedText ?? savedText;
   const result = parseText(text);
   const isOpen = isAvailable && typedText !== null;
+
+  const open = () => setTypedText(text);
 
   function close() {
     Keyboard.dismiss();
@@ -43,7 +52,7 @@ export function useFieldEditor<T>(options: FieldEditorOptions<T>): FieldEditor<T
     isSaving,
     saveLabel,
     value: result.isValid ? result.value : null,
-    open: () => setTypedText(text),
+    open,
     close,
     submit: () => {
       setIsSubmitted(true);
@@ -52,6 +61,11 @@ export function useFieldEditor<T>(options: FieldEditorOptions<T>): FieldEditor<T
     fieldProps: {
       value: text,
       error: isOpen ? getVisibleError(text, result, isSubmitted) : undefined,
+      autoFocus: isOpen,
+      onFocus: () => {
+        open();
+        options.onFocus();
+      },
       onChangeText: (nextText) => {
         setTypedText(nextText);
         setIsSubmitted(false);

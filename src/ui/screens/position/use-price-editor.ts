@@ -12,11 +12,16 @@ function parsePrice(text: string, referencePrice: Decimal): ParsedText<Decimal> 
   return isZero ? { isValid: false, message: 'Enter a price above 0.' } : parsed;
 }
 
-export function usePriceEditor({ position, price }: PositionValuation, isInitiallyOpen: boolean) {
+export function usePriceEditor(
+  { position, price }: PositionValuation,
+  isInitiallyOpen: boolean,
+  onFocus: () => void,
+) {
   const app = useApp();
   return useFieldEditor({
     isAvailable: price.source !== 'live',
     isInitiallyOpen,
+    onFocus,
     savedText: price.source === 'typed' ? formatPlainNumber(price.value) : '',
     saveLabel: 'Use this price',
     parseText: (text) => parsePrice(text, price.value),

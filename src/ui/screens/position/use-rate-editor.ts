@@ -9,12 +9,13 @@ import { useFieldEditor } from './use-field-editor';
 
 const RATE_DECIMALS = 4;
 
-export function useRateEditor({ valuation, cost }: PositionSummary) {
+export function useRateEditor({ valuation, cost }: PositionSummary, onFocus: () => void) {
   const app = useApp();
   const now = useAppState(selectCurrentMinute);
   return useFieldEditor({
     isAvailable: cost.kind === 'known' || isRateMissing(cost),
     isInitiallyOpen: false,
+    onFocus,
     savedText: cost.kind === 'known' ? formatPlainNumber(cost.rate.ratePercent, RATE_DECIMALS) : '',
     saveLabel: 'Save rate',
     parseText: (text) => parseFundingRate(text, valuation.position, now),

@@ -19,7 +19,7 @@ export function NothingToStress({ leftOut }: Pick<ProjectionModel, 'leftOut'>) {
   return (
     <EmptyState
       title="No positions to test"
-      message="Once you have a position or an order at IG, see what a fall or a rally would do."
+      message="With a position or an order at IG, see what a fall or a rally does."
       action={{
         label: 'Plan a trade',
         onPress: () => navigation.navigate('Tabs', { screen: 'Plan' }, { pop: true }),

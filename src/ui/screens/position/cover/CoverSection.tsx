@@ -15,7 +15,7 @@ import { CoverPreview } from './CoverPreview';
 import type { CoverEditor } from './use-cover-editor';
 
 /** In a shorter window, a large amount field would push the preview under the keyboard. */
-const MIN_LARGE_FIELD_WINDOW_HEIGHT = 800;
+const MIN_LARGE_FIELD_WINDOW_HEIGHT = 750;
 
 interface CoverSectionProps {
   summary: AccountSummary;
