@@ -40,6 +40,8 @@ const createPlatformProject = (platform, testMatch) => ({
 module.exports = {
   // With an empty cache, the first test of a file also compiles the modules that load lazily.
   testTimeout: 180_000,
+  // Each screen test file loads the whole app, and a worker keeps much of it until it restarts.
+  workerIdleMemoryLimit: '2GB',
   projects: [
     nodeProject,
     createPlatformProject('ios', ['**/*.test.ts', '**/*.test.tsx', `!${ANDROID_WIDGET_TEST_GLOB}`]),
