@@ -29,27 +29,27 @@ export function UnreadableRowsScreen() {
     >
       <CheckIntro
         title={formatCheck(check, summary.valuation.marginUsed).label}
-        message="IG sent details that the app doesn’t recognise. Until that clears, check your positions and orders in IG’s own app."
+        message="IG sent something the app doesn’t recognise. Until that clears, check in IG’s own app."
       />
       <View>
         <CheckRow
           status="success"
           label="Balance and margin level are right"
-          detail="They are IG’s totals for the whole account"
+          detail="They are IG’s own totals"
         />
         <CheckRow status="success" label="Your cover is kept" detail="It stays set aside" />
         {check.positionCount > 0 && (
           <CheckRow
             status="warning"
             label="A margin call may be nearer than shown"
-            detail="Such a position is out of date or left out"
+            detail="Distances may be incomplete"
           />
         )}
         {check.orderCount > 0 && (
           <CheckRow
             status="warning"
             label="Orders may need more than shown"
-            detail="The margin of such an order is unknown"
+            detail="Some of their margin is unknown"
           />
         )}
       </View>

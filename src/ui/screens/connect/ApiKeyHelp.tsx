@@ -8,9 +8,9 @@ import { useApp } from '../../hooks/use-app';
 const IG_GUIDE_URL = 'https://labs.ig.com/gettingstarted';
 
 const PARAGRAPHS = [
-  'Sign in on IG’s website and open My IG, then Settings, then API keys. Name a key and copy it. Keys are free.',
-  'A demo account needs a key of its own, and IG asks you to choose a separate username and password for it.',
-  'IG has no read-only keys, so the limit is in this app: it can only sign in and read, and refuses to send anything else.',
+  'On IG’s website, open My IG → Settings → API keys. Keys are free.',
+  'A demo account has its own key, username and password.',
+  'IG has no read-only keys, so the limit is in this app: it can only sign in and read.',
 ];
 
 export function ApiKeyHelp() {
