@@ -37,7 +37,7 @@ export function Card({
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.text}>
+      <View style={[styles.text, actionLabel !== undefined && styles.textBeforeAction]}>
         <Text weight="medium">{label}</Text>
         {detail ? (
           <Text variant="small" tone="muted">
@@ -79,6 +79,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flexGrow: 1, flexBasis: '60%' },
+  // With large text, the action wraps below before a long word has to break.
+  textBeforeAction: { flexBasis: '70%' },
   value: { maxWidth: '100%' },
   end: { maxWidth: '100%', textAlign: 'right' },
 });

@@ -90,7 +90,7 @@ export function CostChart({ dailyCosts, costPerDay }: CostChartProps) {
 }
 
 const styles = StyleSheet.create({
-  chart: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, paddingTop: spacing.sm },
+  chart: { flexDirection: 'row', alignItems: 'flex-start', gap: 6, paddingVertical: spacing.sm },
   plot: { flex: 1, gap: 6 },
   bars: { height: PLOT_HEIGHT, flexDirection: 'row', gap: 3 },
   bar: { flex: 1, borderRadius: 2.5 },
