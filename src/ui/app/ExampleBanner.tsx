@@ -29,7 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
     paddingHorizontal: spacing.screenEdge,
   },
   label: { flexShrink: 1 },

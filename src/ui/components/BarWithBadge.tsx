@@ -21,6 +21,6 @@ export function BarWithBadge({ bar, badge }: BarWithBadgeProps) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: spacing.sm },
-  bar: { width: '66%' },
+  bar: { width: '63%' },
   badge: { marginLeft: 'auto', maxWidth: '100%' },
 });

@@ -49,7 +49,7 @@ export function RootStack() {
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="Welcome" component={WelcomeScreen} options={{ headerShown: false }} />
-      <Stack.Screen name="Connect" component={ConnectScreen} options={{ title: '' }} />
+      <Stack.Screen name="Connect" component={ConnectScreen} options={{ headerTitle: '' }} />
       <Stack.Screen
         name="AccountPicker"
         component={AccountPickerScreen}

@@ -6,8 +6,7 @@ import { formatMoney } from '../../../format/money';
 import { EmptyState } from '../../components/EmptyState';
 
 const MESSAGE_BY_CAUSE = {
-  marginCall:
-    'IG’s margin is more than your equity, so you would be short even with no cover. Home shows what would end it.',
+  marginCall: 'IG’s margin is more than your equity. Home shows what would end it.',
   cover:
     'Even the smallest cover on your open positions leaves a shortfall. See the checks on Home, or deposit at IG.',
 } as const;
