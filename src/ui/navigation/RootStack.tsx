@@ -26,7 +26,7 @@ import { StressTestScreen } from '../screens/stress/StressTestScreen';
 import { ThresholdsScreen } from '../screens/thresholds/ThresholdsScreen';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { WidgetsScreen } from '../screens/widgets/WidgetsScreen';
-import { ExplainButton } from '../shared/ExplainButton';
+import { ExplainButton } from '../common/ExplainButton';
 import type { RootParams } from './routes';
 import { TabNavigator } from './TabNavigator';
 

@@ -21,7 +21,7 @@ import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useApp, useAppState } from '../../hooks/use-app';
-import { SaveButton } from '../../shared/SaveButton';
+import { SaveButton } from '../../common/SaveButton';
 
 export interface BackupNotice {
   status: 'success' | 'danger';

@@ -2,7 +2,7 @@ import { equal } from 'dinero.js';
 import { memo } from 'react';
 import type { CoverValuation } from '../../../domain/cover/cover-valuation';
 import type { PositionValuation } from '../../../domain/valuation/position-valuation';
-import { formatMoney, formatShortMoney, formatTrimmedMoney } from '../../../format/money';
+import { formatMoney, formatTrimmedMoney } from '../../../format/money';
 import { formatPositionDeal } from '../../../format/position-text';
 import { formatCoverPercent } from '../../../format/ratios';
 import { Row } from '../../components/Row';
@@ -19,7 +19,7 @@ export interface CoverChangeItem {
 function formatDetail({ valuation, before, after, isRaisedToMargin }: CoverChangeItem): string {
   if (!after) {
     const { notional } = valuation;
-    return notional.isKnown ? `${formatShortMoney(notional.value)} exposure` : '';
+    return notional.isKnown ? `${formatTrimmedMoney(notional.value)} exposure` : '';
   }
   if (before && equal(before.amount, after.amount)) return 'No change';
   const parts = [

@@ -4,7 +4,7 @@ import type { FreeFunds } from '../../../domain/cover/free-funds';
 import { formatMoney, formatMoneyParts } from '../../../format/money';
 import { spacing } from '../../../theme/layout';
 import { HeroFigure } from '../../components/HeroFigure';
-import { FundsBar } from '../../shared/FundsBar';
+import { FundsBar } from '../../common/FundsBar';
 
 /** `after` is undefined until a cover level is chosen. */
 export function FundsPreview({ before, after }: { before: FreeFunds; after?: FreeFunds }) {

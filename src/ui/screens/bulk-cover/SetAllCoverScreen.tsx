@@ -1,7 +1,7 @@
 import { selectAccountKey } from '../../../state/app-state';
 import { Screen } from '../../components/Screen';
 import { useAppState } from '../../hooks/use-app';
-import { NoFigures } from '../../shared/NoFigures';
+import { NoFigures } from '../../common/NoFigures';
 import { NoPositions } from '../positions/NoPositions';
 import { BulkCoverEditor } from './BulkCoverEditor';
 

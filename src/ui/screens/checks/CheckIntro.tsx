@@ -1,6 +1,6 @@
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { FiguresNotice } from '../../shared/FiguresNotice';
+import { FiguresNotice } from '../../common/FiguresNotice';
 
 /** Heads the screen of one check with what has happened. */
 export function CheckIntro({ title, message }: { title: string; message: string }) {

@@ -1,7 +1,7 @@
 import { ListScreen } from '../../components/ListScreen';
 import { useAppState } from '../../hooks/use-app';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { FiguresNotice } from '../../shared/FiguresNotice';
+import { FiguresNotice } from '../../common/FiguresNotice';
 import { AccountCheckRow, getCheckKey } from './AccountCheckRow';
 import { ResolvedCheck } from './ResolvedCheck';
 

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAppState } from '../../hooks/use-app';
-import { NoFigures } from '../../shared/NoFigures';
+import { NoFigures } from '../../common/NoFigures';
 
 /** Replaces the screen of a check that no longer applies, or whose account has no figures. */
 export function ResolvedCheck() {

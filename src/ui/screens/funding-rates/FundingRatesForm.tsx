@@ -14,10 +14,10 @@ import { useShowToast } from '../../components/ToastProvider';
 import { useApp, useAppState } from '../../hooks/use-app';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useSave } from '../../hooks/use-save';
-import { DiscardConfirmation } from '../../shared/DiscardConfirmation';
-import { FiguresNotice } from '../../shared/FiguresNotice';
-import { FUNDING_RATE_HELP } from '../../shared/FundingRateField';
-import { SaveButton } from '../../shared/SaveButton';
+import { DiscardConfirmation } from '../../common/DiscardConfirmation';
+import { FiguresNotice } from '../../common/FiguresNotice';
+import { FUNDING_RATE_HELP } from '../../common/FundingRateField';
+import { SaveButton } from '../../common/SaveButton';
 import { RateRow } from './RateRow';
 import { getFieldName, getTypedText, resolveRatesForm, type RateTexts } from './rates-form';
 

@@ -7,7 +7,7 @@ import { formatDirection } from '../../../format/deals';
 import { parseFundingRate } from '../../../format/holding-cost-text';
 import { formatCount } from '../../../format/text';
 import { spacing } from '../../../theme/layout';
-import { FundingRateField } from '../../shared/FundingRateField';
+import { FundingRateField } from '../../common/FundingRateField';
 import { getFieldName, type RateTexts } from './rates-form';
 
 interface RateRowProps {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { AccountSummary } from '../../../domain/account-summary';
 import { formatAllLabel } from '../../../format/text';
 import { SectionHeader } from '../../components/SectionHeader';
-import { PositionRow } from '../../shared/PositionRow';
+import { PositionRow } from '../../common/PositionRow';
 
 const MAX_ROW_COUNT = 2;
 

@@ -9,9 +9,9 @@ import { HeroFigure } from '../../components/HeroFigure';
 import { LegendRow } from '../../components/LegendRow';
 import { LinkButton } from '../../components/LinkButton';
 import { Stack } from '../../components/Stack';
-import { ExplainButton } from '../../shared/ExplainButton';
-import { FundsBar } from '../../shared/FundsBar';
-import { getProfitLossTone } from '../../shared/position-row-content';
+import { ExplainButton } from '../../common/ExplainButton';
+import { FundsBar } from '../../common/FundsBar';
+import { getProfitLossTone } from '../../common/position-row-content';
 
 const PHRASE_BY_CAUSE = { cover: 'short: too much is set aside', marginCall: 'short of margin' };
 

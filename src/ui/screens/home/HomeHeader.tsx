@@ -8,7 +8,7 @@ import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
 import { useApp, useAppState } from '../../hooks/use-app';
 import { useSyncTime } from '../../hooks/use-sync-time';
-import { AccountChip } from '../../shared/AccountChip';
+import { AccountChip } from '../../common/AccountChip';
 
 function SyncStatus() {
   const app = useApp();

@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon';
 import { RowFrame } from '../../components/RowFrame';
 import { SplitLine } from '../../components/SplitLine';
 import { Text } from '../../components/Text';
-import { ExplainButton } from '../../shared/ExplainButton';
+import { ExplainButton } from '../../common/ExplainButton';
 
 const TONE_BY_STATE = { fine: 'text', marginCall: 'warning', closeOut: 'loss' } as const;
 

@@ -16,8 +16,8 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Stack } from '../../components/Stack';
 import { useAppState } from '../../hooks/use-app';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
-import { FiguresNotice } from '../../shared/FiguresNotice';
-import { NoFigures } from '../../shared/NoFigures';
+import { FiguresNotice } from '../../common/FiguresNotice';
+import { NoFigures } from '../../common/NoFigures';
 import { FreeAfterOrdersRow } from './FreeAfterOrdersRow';
 import { OrderRow } from './OrderRow';
 

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useAppState } from '../../hooks/use-app';
 import type { ScreenProps } from '../../navigation/routes';
-import { NoFigures } from '../../shared/NoFigures';
+import { NoFigures } from '../../common/NoFigures';
 import { MarketResults } from './MarketResults';
 
 const TOO_LONG_MESSAGE = `That’s too long. Use at most ${MAX_SEARCH_TERM_LENGTH} characters.`;

@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { Skeleton } from '../../components/Skeleton';
 import { useApp } from '../../hooks/use-app';
-import { BlockedRequestBanner } from '../../shared/BlockedRequestBanner';
+import { BlockedRequestBanner } from '../../common/BlockedRequestBanner';
 import type { MarketSearch } from './use-market-search';
 
 interface SearchStatusProps {

@@ -2,7 +2,7 @@ import { formatUnavailableMarket } from '../../../format/plan-text';
 import { formatProblem } from '../../../format/problem-text';
 import { Banner } from '../../components/Banner';
 import { Skeleton } from '../../components/Skeleton';
-import { BlockedRequestBanner } from '../../shared/BlockedRequestBanner';
+import { BlockedRequestBanner } from '../../common/BlockedRequestBanner';
 import type { MarketSource } from './use-quoted-market';
 
 /** Says why the market has not arrived, or why its quote was not refreshed. */

@@ -15,7 +15,7 @@ import { Text } from '../../components/Text';
 import { useShowToast } from '../../components/ToastProvider';
 import { useApp } from '../../hooks/use-app';
 import { useSave } from '../../hooks/use-save';
-import { SaveButton } from '../../shared/SaveButton';
+import { SaveButton } from '../../common/SaveButton';
 import { PlanFigures } from './PlanFigures';
 import { SIZE_LABEL, SizePlaceholder } from './SizePlaceholder';
 import type { PlanForm } from './use-plan-form';

@@ -10,10 +10,10 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAppState } from '../../hooks/use-app';
 import { usePullToRefresh } from '../../hooks/use-pull-to-refresh';
 import type { TabParams } from '../../navigation/routes';
-import { ExplainButton } from '../../shared/ExplainButton';
-import { FiguresNotice } from '../../shared/FiguresNotice';
-import { NoFigures } from '../../shared/NoFigures';
-import { useTabState } from '../../shared/use-tab-state';
+import { ExplainButton } from '../../common/ExplainButton';
+import { FiguresNotice } from '../../common/FiguresNotice';
+import { NoFigures } from '../../common/NoFigures';
+import { useTabState } from '../../common/use-tab-state';
 import { PlanEditor } from './PlanEditor';
 import { SavedPlans } from './SavedPlans';
 

@@ -6,7 +6,7 @@ import { formatPlainNumber } from '../../../format/digits';
 import { formatAmountEntry } from '../../../format/money';
 import { parseTypedNumber } from '../../../format/typed-number';
 import type { TypedNumberOptions } from '../../../format/typed-number-kinds';
-import { useCoverRatioFields } from '../../shared/use-cover-ratio-fields';
+import { useCoverRatioFields } from '../../common/use-cover-ratio-fields';
 
 const DEFAULT_COVER_PERCENT = 25;
 

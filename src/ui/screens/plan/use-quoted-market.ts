@@ -7,7 +7,7 @@ import type { Timestamp } from '../../../domain/time';
 import { selectAccountData } from '../../../state/app-state';
 import { fetchMarket, selectAreRequestsBlocked } from '../../../state/markets';
 import { useApp, useAppState } from '../../hooks/use-app';
-import { useTabState } from '../../shared/use-tab-state';
+import { useTabState } from '../../common/use-tab-state';
 
 type RequestOutcome = { status: 'succeeded' } | { status: 'failed'; problem: Problem };
 type MarketRequest = RequestOutcome | { status: 'loading' | 'blocked' };

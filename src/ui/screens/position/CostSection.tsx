@@ -10,7 +10,7 @@ import { selectCurrentMinute } from '../../../state/app-state';
 import { Row } from '../../components/Row';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAppState } from '../../hooks/use-app';
-import { FUNDING_RATE_HELP, FundingRateField } from '../../shared/FundingRateField';
+import { FUNDING_RATE_HELP, FundingRateField } from '../../common/FundingRateField';
 import type { FieldEditor } from './use-field-editor';
 
 function CostRow({ cost }: { cost: HoldingCost }) {

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { spacing } from '../../../theme/layout';
 import { LinkButton } from '../../components/LinkButton';
 import { SplitLine } from '../../components/SplitLine';
-import { SaveButton } from '../../shared/SaveButton';
+import { SaveButton } from '../../common/SaveButton';
 import type { Editor } from './editor';
 
 export function EditorFooter({ editor }: { editor: Editor }) {

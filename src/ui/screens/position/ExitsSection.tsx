@@ -11,7 +11,7 @@ import { formatUnknownReason } from '../../../format/sources';
 import { Row } from '../../components/Row';
 import type { RowTextProps } from '../../components/RowText';
 import { SectionHeader } from '../../components/SectionHeader';
-import { getProfitLossTone } from '../../shared/position-row-content';
+import { getProfitLossTone } from '../../common/position-row-content';
 import { Footnote } from './Footnote';
 
 interface ExitProps {

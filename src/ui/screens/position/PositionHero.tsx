@@ -16,7 +16,7 @@ import { spacing } from '../../../theme/layout';
 import { HeroFigure } from '../../components/HeroFigure';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { getProfitLossTone } from '../../shared/position-row-content';
+import { getProfitLossTone } from '../../common/position-row-content';
 import { Footnote } from './Footnote';
 
 /** The navigation header truncates a longer name, so the screen repeats it in full. */

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useAppState } from '../../hooks/use-app';
 import type { ScreenProps } from '../../navigation/routes';
-import { NoFigures } from '../../shared/NoFigures';
+import { NoFigures } from '../../common/NoFigures';
 import { PositionDetail } from './PositionDetail';
 import { PositionTitle } from './PositionTitle';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { formatCount } from '../../../format/text';
 import { EmptyState } from '../../components/EmptyState';
-import { FiguresNotice } from '../../shared/FiguresNotice';
+import { FiguresNotice } from '../../common/FiguresNotice';
 
 /** An account whose only positions are unreadable is not shown as empty. */
 export function NoPositions({ unreadableCount }: { unreadableCount: number }) {

@@ -10,8 +10,8 @@ import { Stack } from '../../components/Stack';
 import { Stat, StatGroup } from '../../components/Stat';
 import { TabHeader } from '../../components/TabHeader';
 import { Text } from '../../components/Text';
-import { FiguresNotice } from '../../shared/FiguresNotice';
-import { getProfitLossTone } from '../../shared/position-row-content';
+import { FiguresNotice } from '../../common/FiguresNotice';
+import { getProfitLossTone } from '../../common/position-row-content';
 
 const BANNER_BY_STATE = {
   marginCall: { status: 'warning', title: 'On margin call' },

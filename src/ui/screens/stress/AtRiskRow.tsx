@@ -8,7 +8,7 @@ import { formatFillKind } from '../../../format/stress-text';
 import { Row } from '../../components/Row';
 import type { RowTextProps } from '../../components/RowText';
 import { Text } from '../../components/Text';
-import { getProfitLossTone } from '../../shared/position-row-content';
+import { getProfitLossTone } from '../../common/position-row-content';
 
 interface AtRiskRowProps extends RowTextProps {
   dealId: string;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListScreen } from '../../components/ListScreen';
 import { Sheet } from '../../components/Sheet';
-import { FiguresNotice } from '../../shared/FiguresNotice';
+import { FiguresNotice } from '../../common/FiguresNotice';
 
 export interface RowsProps<Item> {
   /** The title of the sheet that lists every item. */

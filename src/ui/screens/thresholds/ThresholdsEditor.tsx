@@ -15,9 +15,9 @@ import { useShowToast } from '../../components/ToastProvider';
 import { useApp, useAppState } from '../../hooks/use-app';
 import { useDiscardGuard } from '../../hooks/use-discard-guard';
 import { useSave } from '../../hooks/use-save';
-import { DiscardConfirmation } from '../../shared/DiscardConfirmation';
-import { FiguresNotice } from '../../shared/FiguresNotice';
-import { SaveButton } from '../../shared/SaveButton';
+import { DiscardConfirmation } from '../../common/DiscardConfirmation';
+import { FiguresNotice } from '../../common/FiguresNotice';
+import { SaveButton } from '../../common/SaveButton';
 import { DistancePreview } from './DistancePreview';
 import {
   areThresholdsEqual,

@@ -10,7 +10,7 @@ import { formatCoverPercent, formatPercent } from '../../../../format/ratios';
 import { spacing } from '../../../../theme/layout';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Slider } from '../../../components/Slider';
-import { COVER_PRESETS } from '../../../shared/cover-presets';
+import { COVER_PRESETS } from '../../../common/cover-presets';
 import type { CoverEditor } from './use-cover-editor';
 
 interface CoverPresetsProps {

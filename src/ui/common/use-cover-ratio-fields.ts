@@ -38,7 +38,7 @@ export function useCoverRatioFields(initialCoverPercent?: number) {
     const { label, suffix, format } = FIELDS[field];
     const derivedText = ratio ? format(convertCoverRatio(ratio, field)).replace(suffix, '') : '';
     const isInvalid = error !== undefined && source?.field === field;
-    return { label, suffix, isInvalid, ...getFieldProps(field, derivedText) };
+    return { label, suffix, isInvalid, placeholder: '–', ...getFieldProps(field, derivedText) };
   }
 
   return {
