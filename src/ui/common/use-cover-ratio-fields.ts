@@ -38,7 +38,10 @@ export function useCoverRatioFields(initialCoverPercent?: number) {
     const { label, suffix, format } = FIELDS[field];
     const derivedText = ratio ? format(convertCoverRatio(ratio, field)).replace(suffix, '') : '';
     const isInvalid = error !== undefined && source?.field === field;
-    return { label, suffix, isInvalid, placeholder: '–', ...getFieldProps(field, derivedText) };
+    const fieldProps = getFieldProps(field, derivedText);
+    // No cover is 0%, but it has no leverage, so that field must not read "0×".
+    const isBlank = field === 'leverage' && fieldProps.value === '';
+    return { label, isInvalid, ...fieldProps, ...(isBlank ? { placeholder: '–' } : { suffix }) };
   }
 
   return {

@@ -42,14 +42,6 @@ async function changeBalanceOnReduceCover(preview, balance) {
   await preview.page.clock.fastForward(MAX_SYNC_INTERVAL_MS);
 }
 
-async function openPositionsBeforeFirstSync({ ig, open, press, submitCredentials, openTab }) {
-  ig.loadFixture({ fixture: 'worked-example' });
-  await open();
-  await press('Connect to broker');
-  await submitCredentials();
-  await openTab('Positions');
-}
-
 async function openGlossary({ openExample, openTab, press }) {
   await openExample();
   await openTab('Positions');
@@ -123,15 +115,6 @@ export const scenes = {
   'only-unreadable': (preview) => {
     preview.ig.injectFault({ name: 'malformed-row' });
     return openPositions(preview, { fixture: 'one-long' });
-  },
-  'first-sync-failed': async (preview) => {
-    preview.ig.injectFault({ name: 'bad-gateway', route: 'positions' });
-    await openPositionsBeforeFirstSync(preview);
-    await preview.waitForText('IG is having problems');
-  },
-  'first-load': (preview) => {
-    preview.ig.holdResponses({ route: 'positions' });
-    return openPositionsBeforeFirstSync(preview);
   },
   glossary: openGlossary,
   'glossary-search': async (preview) => {

@@ -17,7 +17,7 @@ function ScenarioCard({ option, onPress }: { option: ScenarioOption; onPress: ()
   return (
     <Card
       label={name}
-      detail={result.movedMarkets.length > 0 ? summary : `${summary} · no effect`}
+      detail={result.movedMarkets.length > 0 ? summary : `${summary} · none of your markets`}
       value={formatProjectedLevel(result.marginLevelPercent, result.isEstimate)}
       valueTone={APPEARANCE_BY_STATE[result.state].tone}
       valueDetail={isClear ? undefined : formatStressState(result)}

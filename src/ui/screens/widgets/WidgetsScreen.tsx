@@ -2,6 +2,7 @@ import { Platform, View } from 'react-native';
 import { WIDGET_STALE_AFTER_MS } from '../../../domain/widget-snapshot';
 import { MINUTE_MS } from '../../../domain/time';
 import { spacing } from '../../../theme/layout';
+import { NoFigures } from '../../common/NoFigures';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -34,6 +35,17 @@ export function WidgetsScreen({ navigation }: ScreenProps<'Widgets'>) {
   const footer = !hasConnection && (
     <Button label="Connect to broker" onPress={() => navigation.navigate('Connect')} />
   );
+
+  if (hasConnection && !content) {
+    return (
+      <Screen>
+        <NoFigures
+          connectTitle="Connect to see your widgets"
+          connectMessage="They show your latest figures from IG."
+        />
+      </Screen>
+    );
+  }
 
   return (
     <Screen gap={spacing.lg} footer={footer}>

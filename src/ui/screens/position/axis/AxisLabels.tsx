@@ -67,7 +67,7 @@ export function AxisLabels({ labels, side, axisWidth }: AxisLabelsProps) {
             styles.label,
             side === 'above' ? { bottom: getRowOffset(rowIndex) } : { top: getRowOffset(rowIndex) },
             // A transform, because `left` would reduce the width that the text is measured in.
-            { backgroundColor: colors.background, transform: [{ translateX: left }] },
+            { backgroundColor: colors.background, transform: [{ translateX: Math.round(left) }] },
           ]}
         >
           <Text variant="caption" weight="medium" tone={tone}>
