@@ -39,17 +39,18 @@ globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
   onCommitFiberRoot: (_rendererId, root) => recording && recordSubtree(root.current, false),
 };
 
-async function recordCommits(action) {
+/** Also records the renders that timers start afterwards, which would otherwise count by chance. */
+async function recordUntilIdle(action) {
   const currentRecording = { names: [], rootNames: new Set() };
   recording = currentRecording;
   await action();
+  let renderCount;
+  do {
+    renderCount = currentRecording.names.length;
+    await delay(IDLE_DURATION_MS);
+  } while (currentRecording.names.length > renderCount);
   recording = null;
   return currentRecording;
-}
-
-async function waitUntilRendersEnd() {
-  const { names } = await recordCommits(() => delay(IDLE_DURATION_MS));
-  if (names.length > 0) await waitUntilRendersEnd();
 }
 
 /**
@@ -58,7 +59,7 @@ async function waitUntilRendersEnd() {
  */
 export async function recordRenders(action) {
   if (!isHookInstalled) throw new Error('Import render-recorder before React Native loads.');
-  await waitUntilRendersEnd();
-  const { names, rootNames } = await recordCommits(action);
+  await recordUntilIdle(() => undefined);
+  const { names, rootNames } = await recordUntilIdle(action);
   return { names, rootNames: [...rootNames].filter((name) => name !== LIST_CELLS_NAME) };
 }
