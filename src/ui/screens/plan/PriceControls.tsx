@@ -32,7 +32,7 @@ function PriceField({ price }: { price: PlanPrice }) {
         label="Opening price"
         value={price.priceText ?? ''}
         onChangeText={price.setPriceText}
-        placeholder={quotedPrice ? formatPlainNumber(quotedPrice) : '0'}
+        placeholder={quotedPrice ? formatPlainNumber(quotedPrice) : '–'}
         autoFocus={quotedPrice !== null}
         error={price.error}
         hint={quotedPrice ? undefined : 'Type it as IG’s deal ticket shows it.'}
